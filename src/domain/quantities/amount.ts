@@ -19,3 +19,7 @@ export interface Amount {
   quantity: number | null;
   unit: Unit | null;
 }
+
+export interface KnownAmount extends Amount {
+  quantity: number;
+}

@@ -1,0 +1,60 @@
+import pluralize from 'pluralize';
+import type { IngredientCategory } from '@domain/ingredients/ingredient';
+import type { Phrase } from './phrase';
+
+/** Parts, cuts and products that continue the name of any food before them: "mint leaves", "plum sauce". */
+// prettier-ignore
+const GENERAL_HEAD_NOUNS = new Set([
+  'leaf', 'sprig', 'stalk', 'stem', 'root', 'bulb', 'floret', 'shoot', 'top', 'tip', 'spear', 'pod', 'seed', 'kernel',
+  'flower', 'blossom', 'head', 'heart', 'peel', 'rind', 'zest', 'skin', 'shell', 'pulp', 'yolk', 'thread',
+  'breast', 'thigh', 'leg', 'wing', 'rib', 'loin', 'shank', 'shoulder', 'chop', 'fillet', 'filet', 'cutlet', 'bone',
+  'fat', 'meat', 'slice', 'wedge', 'half', 'quarter', 'chunk', 'cube', 'piece', 'strip', 'stick', 'ring', 'flake',
+  'crumb', 'ball', 'bar', 'sheet', 'wrapper', 'bag', 'powder', 'paste', 'puree', 'purée', 'extract', 'essence',
+  'concentrate', 'seasoning', 'mix', 'blend', 'sauce', 'dressing', 'spread', 'stock', 'broth', 'syrup', 'liqueur',
+]);
+
+// prettier-ignore
+const DISHES = [
+  'soup', 'stew', 'curry', 'pie', 'pizza', 'quiche', 'risotto', 'lasagne', 'ravioli', 'burger', 'sandwich', 'dumpling',
+];
+const MEAT_PRODUCTS = [...DISHES, 'steak', 'sausage', 'mince', 'meatball', 'liver', 'gravy', 'pate', 'pâté'];
+const DESSERTS = ['cake', 'pie', 'tart', 'muffin', 'cookie', 'cheesecake', 'mousse', 'pudding', 'ice cream', 'sorbet'];
+// prettier-ignore
+const FRUIT_PRODUCTS = [
+  ...DESSERTS, 'juice', 'jam', 'jelly', 'preserve', 'marmalade', 'chutney', 'crumble', 'smoothie', 'yoghurt', 'yogurt',
+];
+
+/** Foods in their own right, which continue a name only after certain foods: "fig jam", but "milk" and "jam". */
+const HEAD_NOUNS_BY_CATEGORY: Partial<Record<IngredientCategory, string[]>> = {
+  vegetable: [...DISHES, 'juice', 'chutney', 'dip'],
+  mushroom: DISHES,
+  pulse: DISHES,
+  cheese: DISHES,
+  meat: MEAT_PRODUCTS,
+  poultry: MEAT_PRODUCTS,
+  fish: [...DISHES, 'steak'],
+  shellfish: DISHES,
+  fruit: FRUIT_PRODUCTS,
+  sweet: DESSERTS,
+  nut: [...DESSERTS, 'oil', 'flour', 'butter', 'milk'],
+  seed: ['oil', 'flour', 'butter', 'milk'],
+  herb: ['tea'],
+  drink: ['vinegar'],
+};
+
+/** Returns true if the phrase ends in a plural noun. The first noun of an English compound is singular. */
+export function isPluralPhrase({ text }: Phrase): boolean {
+  return /[^su]s$/.test(text) && pluralize.singular(text) !== text;
+}
+
+/** Returns true if `nextPhrase` continues the name that `food` starts, although the catalog lacks the compound. */
+export function continuesName(food: Phrase, nextPhrase: Phrase): boolean {
+  const headNoun = pluralize.singular(nextPhrase.text);
+  if (GENERAL_HEAD_NOUNS.has(headNoun)) return nextPhrase.type !== 'food' || !isPluralPhrase(food);
+  if (food.type !== 'food' || !food.ingredient || isPluralPhrase(food)) return false;
+
+  const { category, lineage } = food.ingredient;
+  // "cheddar cheese", "penne pasta"
+  const isAncestor = nextPhrase.type === 'food' && lineage.indexOf(nextPhrase.ingredient?.name ?? '') > 0;
+  return isAncestor || (HEAD_NOUNS_BY_CATEGORY[category]?.includes(headNoun) ?? false);
+}

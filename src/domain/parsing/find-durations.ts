@@ -1,0 +1,75 @@
+import { ARTICLES, readAddedFraction, readNumber, skipRangeSeparator } from './read-number';
+import {
+  getSpan,
+  getTokenText,
+  skipToken,
+  tokenizeText,
+  type ReadResult,
+  type Span,
+  type Token,
+} from './tokenize-text';
+
+export interface Duration extends Span {
+  seconds: number;
+}
+
+/** A duration with the length in seconds of its last unit. */
+type TermResult = ReadResult<number> & { unitSeconds: number };
+
+const SECONDS_BY_UNIT = new Map([
+  ...['s', 'sec', 'secs', 'second', 'seconds'].map((unit) => [unit, 1] as const),
+  ...['m', 'mn', 'min', 'mins', 'minute', 'minutes'].map((unit) => [unit, 60] as const),
+  ...['h', 'hr', 'hrs', 'hour', 'hours'].map((unit) => [unit, 3600] as const),
+]);
+const UNIT_MODIFIERS = ['more', 'further', 'additional', 'extra', 'full', 'good', '+'];
+
+/** Reads one number with its unit: "10-12 minutes", "another minute", "an hour and a half". */
+function readTerm(tokens: readonly Token[], index: number): TermResult | null {
+  const firstWord = getTokenText(tokens, index);
+  const number = firstWord === 'another' ? { value: 1, nextIndex: index + 1 } : readNumber(tokens, index);
+  if (!number) return null;
+
+  const unitIndex = skipToken(tokens, number.nextIndex, UNIT_MODIFIERS);
+  const unitSeconds = SECONDS_BY_UNIT.get(getTokenText(tokens, unitIndex));
+  const isOrdinal = ARTICLES.includes(firstWord) && getTokenText(tokens, index + 1) === 'second';
+  if (!unitSeconds || isOrdinal) return null;
+
+  const hasAddedFraction = getTokenText(tokens, unitIndex + 2) === 'a';
+  const fraction = hasAddedFraction ? readAddedFraction(tokens, unitIndex + 1) : null;
+  const value = (number.value + (fraction?.value ?? 0)) * unitSeconds;
+  return { value, unitSeconds, nextIndex: fraction?.nextIndex ?? unitIndex + 1 };
+}
+
+/** Reads a term and an optional second one in a smaller unit: "1 hour 30 minutes". */
+function readCompoundTerm(tokens: readonly Token[], index: number): TermResult | null {
+  const first = readTerm(tokens, index);
+  if (!first) return null;
+  const second = readTerm(tokens, skipToken(tokens, first.nextIndex, ['and']));
+  const isRemainder = second !== null && second.unitSeconds < first.unitSeconds;
+  return isRemainder ? { ...second, value: first.value + second.value } : first;
+}
+
+/** Reads a duration and an optional upper bound that has its own unit: "45 minutes to 1 hour". */
+function readDuration(tokens: readonly Token[], index: number): ReadResult<number> | null {
+  const lowerBound = readCompoundTerm(tokens, index);
+  if (!lowerBound) return null;
+  const upperIndex = skipRangeSeparator(tokens, lowerBound.nextIndex);
+  const upperBound = upperIndex > lowerBound.nextIndex ? readCompoundTerm(tokens, upperIndex) : null;
+  const isRange = upperBound !== null && upperBound.value > lowerBound.value;
+  return isRange ? { value: lowerBound.value, nextIndex: upperBound.nextIndex } : lowerBound;
+}
+
+/** Returns the durations in `step` that can run as a timer, with offsets into `step`. A range yields its lower bound. */
+export function findDurations(step: string): Duration[] {
+  const tokens = tokenizeText(step);
+  const durations: Duration[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const duration = readDuration(tokens, index);
+    if (duration && duration.value >= 1) {
+      durations.push({ seconds: Math.round(duration.value), ...getSpan(tokens.slice(index, duration.nextIndex)) });
+    }
+    index = duration?.nextIndex ?? index + 1;
+  }
+  return durations;
+}

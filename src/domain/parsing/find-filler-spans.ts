@@ -1,0 +1,30 @@
+import { findPatternSpans, type Span } from './tokenize-text';
+
+const LOCATION =
+  'list|fridge|refrigerator|freezer|pantry|cupboards?|kitchen|inventory|basket|cart|market|supermarket|store|shops?';
+
+/** Regular expression sources. Where two start with the same word, the longer comes first. */
+const FILLERS = [
+  // Destinations and sources
+  `(?:to|on|onto|in|into|from|at|for) (?:(?:the|my|our|a|this) )?(?:[a-z]+(?:'s)? )?(?:${LOCATION})`,
+  '(?:grocery|groceries|shopping) list|at home|on hand|in stock|(?:for )?(?:today|tonight|tomorrow)',
+  // Statements and requests
+  "(?:i|we)(?:'ve|'d|'ll|'m|'re|ve| am| are| would)?(?: like| think)?|there(?:'s|s| is| are)|let's see|let me see",
+  "(?:can|could|would|will) (?:you|i|we)|remind me|remember|(?:don'?t|do not) forget|(?:(?:ran|run|running) )?(?:out of|low on)",
+  '(?:to )?(?:have|got|get|add|buy|bought|need|want|put|include|order|grab|pick(?:ed)? up)',
+  "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah",
+  // Adverbs and determiners
+  'also|as well(?: as)?|too|then|so|just|only|still|maybe|actually|left|the|my|our|etc',
+  'about|around|roughly|approx(?:imately)?|at least|nearly|almost',
+  // Amounts without a number
+  'some|any|more|several|(?:a )?few|a little(?: bit)?(?: of)?|to taste|as needed',
+  '(?:a )?(?:bit|lot|lots|loads|plenty|handful|splash|dash|drizzle|knob) of',
+];
+
+const FILLER_SOURCE = FILLERS.join('|').replace(/'/g, "['’]");
+const FILLER_PATTERN = new RegExp(String.raw`(?<![\p{L}\p{N}'’-])(?:${FILLER_SOURCE})(?![\p{L}\p{N}'’-])`, 'giu');
+
+/** Finds the words that people say around a list and that name no item: "I have", "some", "to my shopping list". */
+export function findFillerSpans(line: string): Span[] {
+  return findPatternSpans(line, FILLER_PATTERN);
+}

@@ -1,0 +1,46 @@
+import type { Phrase } from './phrase';
+
+/** The phrases between two delimiters. */
+export interface Clause {
+  /** The separator or conjunction before the clause; null at the start of a line. */
+  delimiter: Phrase | null;
+  phrases: Phrase[];
+}
+
+function splitAtDelimiters(phrases: readonly Phrase[]): Clause[] {
+  const clauses: Clause[] = [{ delimiter: null, phrases: [] }];
+  for (const phrase of phrases) {
+    if (phrase.type === 'separator' || phrase.type === 'conjunction') clauses.push({ delimiter: phrase, phrases: [] });
+    else clauses.at(-1)?.phrases.push(phrase);
+  }
+  return clauses.filter((clause) => clause.phrases.length > 0);
+}
+
+/** Returns true for a clause that describes a food without naming one: "finely chopped", "2 red". */
+function isDescription({ phrases }: Clause): boolean {
+  return (
+    phrases.some(({ type }) => type === 'descriptor') &&
+    !phrases.some(({ type }) => type === 'food' || type === 'unknown')
+  );
+}
+
+/**
+ * Splits a line's phrases at separators and conjunctions. A description stays with the food before it
+ * ("onion, peeled and chopped") or, if there is none or it has an amount, after it ("2 red and green peppers").
+ */
+export function splitClauses(phrases: readonly Phrase[]): Clause[] {
+  const clauses: Clause[] = [];
+  let isFoodExpected = false;
+  for (const clause of splitAtDelimiters(phrases)) {
+    const previousClause = clauses.at(-1);
+    const startsItem = ['amount', 'filler'].includes(clause.phrases[0]?.type ?? '');
+    if (previousClause && clause.delimiter && !startsItem && (isFoodExpected || isDescription(clause))) {
+      previousClause.phrases.push({ ...clause.delimiter, type: 'connector' }, ...clause.phrases);
+      isFoodExpected &&= isDescription(clause);
+    } else {
+      clauses.push(clause);
+      isFoodExpected = isDescription(clause);
+    }
+  }
+  return clauses;
+}
