@@ -1,0 +1,14 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { LogEntry } from 'firebase-functions/logger';
+import type { Models } from '../model/create-openai-compatible-models';
+
+export interface HandlerDependencies extends Models {
+  auth: Auth;
+  firestore: Firestore;
+  /** The time from the start of a handler until its model calls are aborted. */
+  deadlineMs: number;
+  /** Returns epoch milliseconds. */
+  getTime(): number;
+  writeLog(entry: LogEntry): void;
+}

@@ -1,0 +1,9 @@
+export interface Deadline {
+  signal: AbortSignal;
+  getRemainingMs(): number;
+}
+
+export function createDeadline(durationMs: number): Deadline {
+  const endTime = performance.now() + durationMs;
+  return { signal: AbortSignal.timeout(durationMs), getRemainingMs: () => endTime - performance.now() };
+}

@@ -1,0 +1,59 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { DAILY_GENERATION_LIMIT, DAILY_RECOGNITION_LIMIT } from '@domain/limits';
+import { getDeletionMarkerReference, getUserReference, updateExistingDocument } from '../account/account-documents';
+import { createCallableError } from '../callable/create-callable-error';
+
+const QUOTAS = {
+  generation: { fieldName: 'generationCount', limit: DAILY_GENERATION_LIMIT, errorCode: 'generation_quota_exceeded' },
+  recognition: {
+    fieldName: 'recognitionCount',
+    limit: DAILY_RECOGNITION_LIMIT,
+    errorCode: 'recognition_quota_exceeded',
+  },
+} as const;
+
+interface QuotaRequest {
+  userId: string;
+  kind: keyof typeof QUOTAS;
+  /** Epoch milliseconds. Its UTC date selects the usage document. */
+  time: number;
+  /** Adds writes that are committed only together with the reservation. */
+  addWrites?(transaction: Transaction): void;
+}
+
+interface QuotaReservation {
+  usageReference: DocumentReference;
+  fieldName: string;
+  /** The day's count before this reservation. */
+  previousCount: number;
+}
+
+/** Counts one use against the daily limit. Rejects with an HttpsError at the limit, or when the account is deleted. */
+export function reserveQuota(firestore: Firestore, request: QuotaRequest): Promise<QuotaReservation> {
+  const { fieldName, limit, errorCode } = QUOTAS[request.kind];
+  const utcDate = new Date(request.time).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const usageReference = getUserReference(firestore, request.userId).collection('usage').doc(utcDate);
+  const markerReference = getDeletionMarkerReference(firestore, request.userId);
+
+  return firestore.runTransaction(async (transaction) => {
+    const [marker, usage] = await transaction.getAll(markerReference, usageReference);
+    if (marker?.exists) throw createCallableError({ code: 'session_expired' }, 'The account has been deleted');
+
+    const previousCount: number = usage?.get(fieldName) ?? 0;
+    if (previousCount >= limit) {
+      const resetsAt = Date.parse(utcDate) + millisecondsInDay;
+      const message = `${fieldName} has reached the daily limit of ${limit}; it resets at ${new Date(resetsAt).toISOString()}`;
+      throw createCallableError({ code: errorCode, resetsAt }, message);
+    }
+
+    transaction.set(usageReference, { [fieldName]: previousCount + 1 }, { merge: true });
+    request.addWrites?.(transaction);
+    return { usageReference, fieldName, previousCount };
+  });
+}
+
+/** Credits the day of the reservation, also after midnight. */
+export function refundQuota({ usageReference, fieldName }: QuotaReservation): Promise<void> {
+  return updateExistingDocument(usageReference, { [fieldName]: FieldValue.increment(-1) });
+}
