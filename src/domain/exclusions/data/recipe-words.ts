@@ -1,0 +1,38 @@
+/** Forms of dish that can be made from many ingredients. In a title, they name the recipe's output. */
+export const DISH_WORDS: ReadonlySet<string> = new Set([
+  'bhaji', 'biryani', 'biscuit', 'bisque', 'blondie', 'bolognese', 'broth', 'brownie', 'burger', 'burrito', 'cake', 'candy', 'casserole',
+  'chowder', 'chutney', 'cobbler', 'coleslaw', 'compote', 'cookie', 'crepe', 'crisp', 'croquette', 'crumble', 'cupcake', 'curry', 'cutlet',
+  'dahl', 'dal', 'dhal', 'dip', 'enchilada', 'fajita', 'falafel', 'flapjack', 'fries', 'frittata', 'fritter', 'fudge', 'goulash', 'granola',
+  'gratin', 'hotcake', 'jam', 'kebab', 'kofta', 'korma', 'latte', 'loaf', 'mash', 'milkshake', 'mousse', 'muffin', 'nugget', 'omelet',
+  'omelette', 'paella', 'pakora', 'pancake', 'patty', 'pie', 'pilaf', 'pizza', 'porridge', 'pudding', 'quesadilla', 'ragu', 'risotto', 'roll',
+  'salad', 'sandwich', 'slaw', 'smoothie', 'sorbet', 'soup', 'stew', 'sushi', 'taco', 'tart', 'waffle', 'wrap',
+]);
+
+/** Dishes that are the recipe's output only if it lists a flour. Otherwise they are bought, and are ingredients. */
+export const FLOUR_DISH_WORDS: ReadonlySet<string> = new Set([
+  'bagel', 'bread', 'bun', 'chapati', 'cornbread', 'cracker', 'donut', 'doughnut', 'dumpling', 'flatbread', 'focaccia', 'gnocchi', 'naan',
+  'roti', 'scone', 'shortbread', 'tortilla',
+]);
+
+/** Intermediate products of any recipe that lists a flour. */
+export const FLOUR_MIXTURE_WORDS: readonly string[] = ['batter', 'crust', 'dough'];
+
+/** Words that, alone in a title or step, denote the recipe's own mixture, a part of a food or equipment. */
+export const NON_INGREDIENT_WORDS: ReadonlySet<string> = new Set([
+  'batter', 'bone', 'brine', 'casserole', 'crisp', 'crumb', 'crust', 'curd', 'curry', 'dough', 'dressing', 'dripping', 'fat', 'glaze', 'grain',
+  'heart', 'loaf', 'marinade', 'mash', 'neck', 'patty', 'rib', 'salad', 'seasoning', 'soap', 'soup', 'spice', 'sponge', 'spray', 'starch', 'stew',
+]);
+
+/** Foods that are usually verbs in a step: "toast the seeds". */
+export const USUAL_VERBS: ReadonlySet<string> = new Set([
+  'chop', 'crumble', 'dip', 'fillet', 'mince', 'pickle', 'preserve', 'roll', 'rub', 'sandwich', 'toast', 'wrap',
+]);
+
+/** Foods that are occasionally verbs that do not add the food: "cream the margarine". */
+export const OCCASIONAL_VERBS: ReadonlySet<string> = new Set(['bread', 'cream']);
+
+/** Words after which a member of USUAL_VERBS is a noun: "serve on toast". */
+export const NOUN_MARKERS: ReadonlySet<string> = new Set(['a', 'add', 'each', 'in', 'of', 'on', 'onto', 'over', 'some', 'the', 'with']);
+
+/** In a title, the words after these name a side dish, not the recipe's output. */
+export const SIDE_DISH_MARKERS: ReadonlySet<string> = new Set(['on', 'over', 'with']);

@@ -1,0 +1,65 @@
+import { analyzeName } from '@domain/ingredients/analyze-name';
+import { searchIngredients } from '@domain/ingredients/search-ingredients';
+import { normalizePhrase } from '@domain/ingredients/tokenize-text';
+import { GROUP_WORDS } from './data/group-words';
+
+export type RestrictionKind = 'allergy' | 'dislike';
+
+type TermResolution =
+  { status: 'resolved'; terms: string[] } | { status: 'unresolved'; term: string; suggestions: string[] };
+
+const MAX_SUGGESTION_COUNT = 3;
+const LIST_SEPARATOR_PATTERN = /[,;/&+\n]|\b(?:and|or)\b/i;
+const FILLER_WORD_PATTERN =
+  /\b(?:allergic to|allergy|allergies|intolerance|intolerant|all|any|no|products?|foods?)\b|\bfree$/g;
+
+function findGroupTerms(phrase: string): readonly string[] | undefined {
+  return [phrase, phrase.replace(/s$/, '')]
+    .map((form) => GROUP_WORDS.find((group) => group.phrases.includes(form))?.terms)
+    .find(Boolean);
+}
+
+/** Returns the allergen ids and entry names of the foods in `text`, ignoring every other word. */
+export function listFoodTerms(text: string): string[] {
+  return analyzeName(text).foods.flatMap(({ ingredient }) => findGroupTerms(ingredient.name) ?? ingredient.name);
+}
+
+function resolvePhrase(phrase: string, kind: RestrictionKind): readonly string[] | null {
+  const groupTerms = findGroupTerms(phrase);
+  if (groupTerms) return groupTerms;
+  const { segments, foods, isKnown } = analyzeName(phrase);
+  // An allergy to "dried mango" covers all mango. A dislike of it does not, so it is left to literal matching.
+  const isWholeFood =
+    kind === 'allergy' || segments.every((segment) => segment.kind === 'food' || segment.kind === 'ignored');
+  return isKnown && foods.length === 1 && isWholeFood ? listFoodTerms(phrase) : null;
+}
+
+function resolveItem(text: string, kind: RestrictionKind): readonly string[] | null {
+  const phrase = normalizePhrase(text);
+  return resolvePhrase(phrase, kind) ?? resolvePhrase(normalizePhrase(phrase.replace(FILLER_WORD_PATTERN, '')), kind);
+}
+
+/** Splits a typed list into its items. A catalog phrase such as "half and half" is one item. */
+export function splitRestrictionList(text: string): string[] {
+  if (analyzeName(text).segments.length === 1) return [text];
+  return text.split(LIST_SEPARATOR_PATTERN).filter((item) => normalizePhrase(item) !== '');
+}
+
+function listSuggestions(text: string): string[] {
+  const similarNames = searchIngredients(text, MAX_SUGGESTION_COUNT).map(({ label }) => label);
+  const mentionedNames = analyzeName(text).foods.map(({ ingredient }) => ingredient.name);
+  return [...new Set([...similarNames, ...mentionedNames])].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Converts a typed allergy or dislike, or a list of them, to the allergen ids and entry names that a profile stores. */
+export function resolveRestrictionTerm(text: string, kind: RestrictionKind): TermResolution {
+  const resolvedItems = splitRestrictionList(text).map((item) => resolveItem(item, kind));
+  if (resolvedItems.length > 0 && resolvedItems.every((terms) => terms !== null)) {
+    return { status: 'resolved', terms: [...new Set(resolvedItems.flat())] };
+  }
+  return {
+    status: 'unresolved',
+    term: text.trim().replace(/\s+/g, ' ').toLowerCase(),
+    suggestions: listSuggestions(text),
+  };
+}

@@ -1,0 +1,30 @@
+import type { CatalogFamily } from '../ingredient';
+
+export const MEATS: CatalogFamily = {
+  category: 'meat',
+  emoji: '🥩',
+  location: 'fridge',
+  entries: [
+    { name: 'burger', synonyms: ['hamburger', 'beef burger'], contains: ['minced beef', 'wheat'], emoji: '🍔' },
+    { name: 'cooked meat', contains: ['meat'], emoji: '🍖' },
+    { name: 'cured meat', contains: ['meat'], emoji: '🥓' },
+    { name: 'bacon', parent: 'cured meat', contains: ['pork'] },
+    { name: 'chorizo', parent: 'cured meat', contains: ['pork', 'paprika', 'garlic'], emoji: '🌭' },
+    { name: 'ham', parent: 'cured meat', contains: ['pork'], emoji: '🍖' },
+    { name: 'salami', parent: 'cured meat', contains: ['pork', 'garlic'] },
+    { name: 'meat', flags: ['meat'] },
+    { name: 'beef', parent: 'meat' },
+    { name: 'steak', synonyms: ['beef steak'], parent: 'beef' },
+    { name: 'game', parent: 'meat', emoji: '🍖' },
+    { name: 'goat', parent: 'meat', emoji: '🍖' },
+    { name: 'lamb', parent: 'meat', emoji: '🍖' },
+    { name: 'minced meat', synonyms: ['mince', 'ground meat'], parent: 'meat' },
+    { name: 'minced beef', synonyms: ['beef mince', 'ground beef'], parent: 'minced meat', contains: ['beef'] },
+    { name: 'minced lamb', synonyms: ['lamb mince', 'ground lamb'], parent: 'minced meat', contains: ['lamb'] },
+    { name: 'minced pork', synonyms: ['pork mince', 'ground pork'], parent: 'minced meat', contains: ['pork'] },
+    { name: 'pork', synonyms: ['pig'], parent: 'meat', flags: ['pork'] },
+    { name: 'pork chop', parent: 'pork' },
+    { name: 'meatball', contains: ['minced beef', 'pork', 'egg', 'breadcrumb', 'onion'] },
+    { name: 'sausage', synonyms: ['pork sausage'], contains: ['pork', 'wheat'], allergens: ['sulphite'], emoji: '🌭' },
+  ],
+};

@@ -1,0 +1,32 @@
+import type { CatalogFamily } from '../ingredient';
+
+export const SPICES: CatalogFamily = {
+  category: 'spice',
+  emoji: '🧂',
+  location: 'pantry',
+  entries: [
+    { name: 'black pepper', synonyms: ['pepper', 'peppercorn', 'black peppercorn'] },
+    { name: 'dried herb', synonyms: ['mixed herb'], emoji: '🌿' },
+    { name: 'dried basil', parent: 'dried herb', contains: ['basil'], provides: ['basil'] },
+    { name: 'dried oregano', parent: 'dried herb', contains: ['oregano'], provides: ['oregano'] },
+    { name: 'dried thyme', parent: 'dried herb', contains: ['thyme'], provides: ['thyme'] },
+    { name: 'salt' },
+    { name: 'sea salt', parent: 'salt' },
+    { name: 'spice' },
+    { name: 'chilli flake', synonyms: ['red pepper flake', 'chili flake'], parent: 'spice', contains: ['chilli'], emoji: '🌶️' },
+    { name: 'chilli powder', synonyms: ['chili powder'], parent: 'spice', contains: ['chilli'], emoji: '🌶️' },
+    { name: 'cinnamon', parent: 'spice' },
+    { name: 'clove', parent: 'spice' },
+    { name: 'coriander seed', synonyms: ['ground coriander'], parent: 'spice', contains: ['coriander'] },
+    { name: 'cumin', synonyms: ['cumin seed'], parent: 'spice' },
+    { name: 'curry powder', parent: 'spice', contains: ['cumin', 'turmeric', 'coriander seed', 'mustard seed', 'chilli', 'ginger'] },
+    { name: 'garam masala', parent: 'spice', contains: ['cumin', 'coriander seed', 'cinnamon', 'clove', 'black pepper'] },
+    { name: 'garlic powder', parent: 'spice', contains: ['garlic'] },
+    { name: 'ground ginger', parent: 'spice', contains: ['ginger'] },
+    { name: 'mustard seed', parent: 'spice', allergens: ['mustard'] },
+    { name: 'nutmeg', parent: 'spice' },
+    { name: 'paprika', parent: 'spice', contains: ['bell pepper'], emoji: '🌶️' },
+    { name: 'smoked paprika', parent: 'paprika' },
+    { name: 'turmeric', parent: 'spice' },
+  ],
+};

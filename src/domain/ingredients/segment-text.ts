@@ -1,0 +1,76 @@
+import { getIngredient } from './catalog';
+import { ANIMAL_CUT_WORDS, ANIMAL_PRODUCT_WORDS } from './data/descriptor-words';
+import { isMeatOrSeafood } from './ingredient';
+import { findLongestPhrase, type Term } from './phrase-index';
+import { tokenizeText, type Token } from './tokenize-text';
+
+/** A term and its character offsets in the text. */
+export interface Segment extends Term {
+  tokens: readonly Token[];
+  startIndex: number;
+  endIndex: number;
+  startsClause: boolean;
+}
+
+const AMOUNT_PATTERN = /^x?[\d⁄]+(?:x|g|kg|mg|ml|cl|l|oz|lbs?|cm|mm|in|pk)?$/;
+
+function createUnindexedTerm(text: string, token: Token): Term {
+  const name = text.slice(token.startIndex, token.endIndex).toLowerCase();
+  return { kind: AMOUNT_PATTERN.test(token.word) ? 'ignored' : 'unknown', name };
+}
+
+function matchPhrases(text: string): Segment[] {
+  const tokens = tokenizeText(text);
+  const segments: Segment[] = [];
+  let matchedTokenCount = 0;
+  tokens.forEach((token, index) => {
+    const { term, tokenCount } = findLongestPhrase(tokens, index) ?? {
+      term: createUnindexedTerm(text, token),
+      tokenCount: 1,
+    };
+    if (index + tokenCount <= matchedTokenCount) return;
+    // Only foods overlap: "almond milk chocolate" has two readings, and exclusion needs both.
+    if (index < matchedTokenCount && (term.kind !== 'food' || segments.at(-1)?.kind !== 'food')) return;
+    matchedTokenCount = index + tokenCount;
+    const phraseTokens = tokens.slice(index, matchedTokenCount);
+    const { endIndex } = phraseTokens.at(-1) ?? token;
+    segments.push({
+      ...term,
+      tokens: phraseTokens,
+      startIndex: token.startIndex,
+      endIndex,
+      startsClause: token.startsClause,
+    });
+  });
+  return segments;
+}
+
+/** Returns the member of `words` that `segment` consists of, in the singular or the plural. */
+export function findSingleWord(segment: Segment, words: ReadonlySet<string>): string | undefined {
+  return segment.tokens.length === 1 ? segment.tokens[0]?.forms.find((form) => words.has(form)) : undefined;
+}
+
+function isAnimalSegment(segment: Segment | undefined): boolean {
+  return segment?.kind === 'food' && isMeatOrSeafood(getIngredient(segment.name)) && !findAnimalPartTerm(segment);
+}
+
+function findAnimalPartTerm(segment: Segment): Term | null {
+  const cutWord = findSingleWord(segment, ANIMAL_CUT_WORDS);
+  if (cutWord) return { kind: 'variety', name: cutWord };
+  const productWord = findSingleWord(segment, ANIMAL_PRODUCT_WORDS);
+  return productWord ? { kind: 'product', name: productWord } : null;
+}
+
+/** "steak" alone is beef, but in "tuna steak" and "steak of tuna" it only describes the tuna. */
+function classifyAnimalPart(segment: Segment, index: number, segments: readonly Segment[]): Segment {
+  const partTerm = findAnimalPartTerm(segment);
+  if (!partTerm) return segment;
+  const followsAnimal = !segment.startsClause && isAnimalSegment(segments[index - 1]);
+  const precedesAnimal = segments[index + 1]?.name === 'of' && isAnimalSegment(segments[index + 2]);
+  return followsAnimal || precedesAnimal ? { ...segment, ...partTerm } : segment;
+}
+
+/** Splits `text` into terms by whole words, longest phrase first, in time linear in its length. */
+export function segmentText(text: string): Segment[] {
+  return matchPhrases(text).map(classifyAnimalPart);
+}

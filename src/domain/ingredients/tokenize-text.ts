@@ -1,0 +1,58 @@
+import pluralize from 'pluralize';
+import { memoizeByKey } from './memoize';
+
+export interface Token {
+  /** The word in lower case, without accents or apostrophes. */
+  word: string;
+  /** `word`, then its possible singular forms. */
+  forms: readonly string[];
+  startIndex: number;
+  endIndex: number;
+  /** True for the first token and after punctuation. No phrase continues across punctuation. */
+  startsClause: boolean;
+}
+
+// A word is any run of non-separators, so that other scripts and emoji become unknown words instead of vanishing.
+const WORD_PATTERN = /&|[^\s!-&(-/:-@[-_{-~\u2010-\u2015“”«»…•·®™°×]+/g;
+const WORD_SEPARATOR_PATTERN = /^(?:[ \t\u00a0"“”®™%]*|[-_\u2010\u2011] ?)$/;
+// Combining accents, apostrophes and invisible characters.
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'`‘’ʼ \u00ad\u200b-\u200f\u2060]/g;
+const PLAIN_WORD_PATTERN = /^[a-z0-9]+$/;
+const PLAIN_PHRASE_PATTERN = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
+
+function normalizeWord(text: string): string {
+  if (PLAIN_WORD_PATTERN.test(text)) return text;
+  return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTER_PATTERN, '');
+}
+
+const listWordForms = memoizeByKey((word): readonly string[] => {
+  if (!word.endsWith('s') || word.endsWith('ss')) return [word];
+  // pluralize alone returns "quich" for "quiches" and "chilly" for "chillies".
+  return [...new Set([word, word.slice(0, -1), pluralize.singular(word), word.replace(/ies$/, 'i')])];
+});
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(WORD_PATTERN)) {
+    const word = match[0] === '&' ? 'and' : normalizeWord(match[0]);
+    if (word === '') continue;
+    const previousToken = tokens.at(-1);
+    tokens.push({
+      word,
+      forms: listWordForms(word),
+      startIndex: match.index,
+      endIndex: match.index + match[0].length,
+      startsClause: !previousToken || !WORD_SEPARATOR_PATTERN.test(text.slice(previousToken.endIndex, match.index)),
+    });
+  }
+  return tokens;
+}
+
+export function joinWords(tokens: readonly Token[]): string {
+  return tokens.map((token) => token.word).join(' ');
+}
+
+/** Returns the normalised words of `text`, joined by single spaces. */
+export function normalizePhrase(text: string): string {
+  return PLAIN_PHRASE_PATTERN.test(text) ? text : joinWords(tokenizeText(text));
+}
