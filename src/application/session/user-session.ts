@@ -22,9 +22,11 @@ export interface RecordState {
  * network. If storage fails, they restore the previous state and reject with an AppError.
  */
 export interface RecordStore extends ReadonlyStore<RecordState> {
+  /** Also deletes `deletedIds`, in the same storage write and state update. */
   saveRecords<Name extends CollectionName>(
     collection: Name,
     drafts: readonly Draft<RecordTypes[Name]>[],
+    deletedIds?: readonly string[],
   ): Promise<void>;
   deleteRecords(collection: CollectionName, ids: readonly string[]): Promise<void>;
 }

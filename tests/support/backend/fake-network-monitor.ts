@@ -1,0 +1,11 @@
+import { createStore } from 'zustand/vanilla';
+import type { NetworkMonitor } from '@application/ports/network-monitor';
+
+export interface FakeNetworkMonitor extends NetworkMonitor {
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetworkMonitor(isInitiallyOnline = true): FakeNetworkMonitor {
+  const store = createStore(() => isInitiallyOnline);
+  return { isOnline: store.getState, subscribe: store.subscribe, setOnline: (isOnline) => store.setState(isOnline) };
+}
