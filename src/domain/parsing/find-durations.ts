@@ -1,4 +1,4 @@
-import { ARTICLES, readAddedFraction, readNumber, skipRangeSeparator } from './read-number';
+import { readAddedFraction, readNumber, skipRangeSeparator } from './read-number';
 import {
   getSpan,
   getTokenText,
@@ -21,17 +21,25 @@ const SECONDS_BY_UNIT = new Map([
   ...['m', 'mn', 'min', 'mins', 'minute', 'minutes'].map((unit) => [unit, 60] as const),
   ...['h', 'hr', 'hrs', 'hour', 'hours'].map((unit) => [unit, 3600] as const),
 ]);
-const UNIT_MODIFIERS = ['more', 'further', 'additional', 'extra', 'full', 'good', '+'];
+const UNIT_MODIFIERS = ['more', 'further', 'additional', 'extra', 'full', 'good', 'so', '+'];
+
+function readUnitCount(tokens: readonly Token[], index: number): ReadResult<number> | null {
+  if (getTokenText(tokens, index) === 'another') return { value: 1, nextIndex: index + 1 };
+  const number = readNumber(tokens, index);
+  if (!number || getTokenText(tokens, index - 1) !== 'between') return number;
+  const upperBound = readNumber(tokens, skipToken(tokens, number.nextIndex, ['and']));
+  return { value: number.value, nextIndex: (upperBound ?? number).nextIndex };
+}
 
 /** Reads one number with its unit: "10-12 minutes", "another minute", "an hour and a half". */
 function readTerm(tokens: readonly Token[], index: number): TermResult | null {
-  const firstWord = getTokenText(tokens, index);
-  const number = firstWord === 'another' ? { value: 1, nextIndex: index + 1 } : readNumber(tokens, index);
+  const number = readUnitCount(tokens, index);
   if (!number) return null;
 
-  const unitIndex = skipToken(tokens, number.nextIndex, UNIT_MODIFIERS);
+  const unitIndex = skipToken(tokens, skipToken(tokens, number.nextIndex, ['or']), UNIT_MODIFIERS);
   const unitSeconds = SECONDS_BY_UNIT.get(getTokenText(tokens, unitIndex));
-  const isOrdinal = ARTICLES.includes(firstWord) && getTokenText(tokens, index + 1) === 'second';
+  const isOrdinal =
+    getTokenText(tokens, unitIndex) === 'second' && tokens[index]?.type === 'word' && number.value === 1;
   if (!unitSeconds || isOrdinal) return null;
 
   const hasAddedFraction = getTokenText(tokens, unitIndex + 2) === 'a';
@@ -40,11 +48,19 @@ function readTerm(tokens: readonly Token[], index: number): TermResult | null {
   return { value, unitSeconds, nextIndex: fraction?.nextIndex ?? unitIndex + 1 };
 }
 
-/** Reads a term and an optional second one in a smaller unit: "1 hour 30 minutes". */
+/** Reads a term and an optional second one in a smaller unit: "1 hour 30 minutes", "1h30". */
 function readCompoundTerm(tokens: readonly Token[], index: number): TermResult | null {
   const first = readTerm(tokens, index);
   if (!first) return null;
-  const second = readTerm(tokens, skipToken(tokens, first.nextIndex, ['and']));
+  const lastWord = getTokenText(tokens, first.nextIndex - 1);
+  const second = readTerm(
+    tokens,
+    skipToken(tokens, first.nextIndex, lastWord.startsWith('hr') ? ['and', '.'] : ['and']),
+  );
+  const minutes = lastWord === 'h' && tokens[first.nextIndex]?.isAttached ? readNumber(tokens, first.nextIndex) : null;
+  if (minutes && !second)
+    return { value: first.value + minutes.value * 60, unitSeconds: 60, nextIndex: minutes.nextIndex };
+
   const isRemainder = second !== null && second.unitSeconds < first.unitSeconds;
   return isRemainder ? { ...second, value: first.value + second.value } : first;
 }

@@ -3,6 +3,7 @@ import { readNumberWords } from './read-number-words';
 import { getTokenText, skipToken, type ReadResult, type Token } from './tokenize-text';
 
 export const ARTICLES = ['a', 'an'];
+const AND_WORDS = ['and', '&'];
 const RANGE_SEPARATORS = ['-', '–', '—', '~', 'to', 'or'];
 
 const DENOMINATOR_BY_WORD = new Map(
@@ -51,12 +52,15 @@ function readFraction(tokens: readonly Token[], index: number): ReadResult<numbe
   const numerator = cardinal?.value ?? 1;
   // Without agreement in number the word belongs to a name: "chicken quarters", "2 half baguettes".
   if (!denominator || word.endsWith('s') !== numerator > 1) return null;
+  // "half and half" is a cream.
+  if (getTokenText(tokens, wordIndex + 2) === 'half' && AND_WORDS.includes(getTokenText(tokens, wordIndex + 1)))
+    return null;
   return { value: numerator / denominator, nextIndex: wordIndex + 1 };
 }
 
 /** Reads "and a half", which follows a number ("one and a half") or a unit ("an hour and a half"). */
 export function readAddedFraction(tokens: readonly Token[], index: number): ReadResult<number> | null {
-  return ['and', '&'].includes(getTokenText(tokens, index)) ? readFraction(tokens, index + 1) : null;
+  return AND_WORDS.includes(getTokenText(tokens, index)) ? readFraction(tokens, index + 1) : null;
 }
 
 function readMixedNumber(tokens: readonly Token[], index: number): ReadResult<number> | null {

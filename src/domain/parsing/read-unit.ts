@@ -35,7 +35,7 @@ const DERIVED_UNITS: [string[], UnitDefinition][] = [
 function listSpellings(name: string): string[] {
   const libraryUnit = unitsOfMeasure[name];
   const librarySpellings = libraryUnit ? [libraryUnit.short, ...(libraryUnit.alternates ?? [])] : [];
-  return [name, pluralize(name), ...librarySpellings].map((spelling) => spelling.toLowerCase());
+  return [name, pluralize(name), ...librarySpellings];
 }
 
 function createUnitIndex(): Map<string, UnitDefinition> {
@@ -54,13 +54,13 @@ const UNIT_BY_SPELLING = createUnitIndex();
 
 /** Reads a unit of one word, or of two ("fl. oz"). */
 export function readUnit(tokens: readonly Token[], index: number): ReadResult<UnitDefinition> | null {
-  // In recipes "T" is a tablespoon and "t" is a teaspoon.
-  const firstWord = tokens[index]?.text === 'T' ? 'tbsp' : getTokenText(tokens, index);
+  const firstWord = getTokenText(tokens, index);
   const secondIndex = skipToken(tokens, index + 1, ['.']);
   const twoWordUnit = UNIT_BY_SPELLING.get(`${firstWord} ${getTokenText(tokens, secondIndex)}`);
   if (twoWordUnit) return { value: twoWordUnit, nextIndex: secondIndex + 1 };
 
-  const oneWordUnit = UNIT_BY_SPELLING.get(firstWord);
+  // Case distinguishes "T", a tablespoon, from "t", a teaspoon.
+  const oneWordUnit = UNIT_BY_SPELLING.get(tokens[index]?.text ?? '') ?? UNIT_BY_SPELLING.get(firstWord);
   const startsLongerWord = tokens[index + 1]?.isAttached && tokens[index + 1]?.type === 'word';
   return oneWordUnit && !startsLongerWord ? { value: oneWordUnit, nextIndex: index + 1 } : null;
 }

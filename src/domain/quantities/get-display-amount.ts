@@ -16,8 +16,9 @@ const US_MEASURES: Measure[] = [
   { unit: 'gallon', minQuantity: 1, denominators: [2, 4] },
   { unit: 'quart', minQuantity: 2, denominators: [2, 4] },
   { unit: 'cup', minQuantity: 1 / 4, denominators: [2, 4, 3, 8] },
+  { unit: 'fl_oz', minQuantity: 3, denominators: [1, 2] },
   { unit: 'tbsp', minQuantity: 1, denominators: [1, 2] },
-  { unit: 'tsp', minQuantity: 1 / 8, denominators: [1, 2, 4, 8] },
+  { unit: 'tsp', minQuantity: 1 / 8, denominators: [1, 2, 4, 3, 8] },
 ];
 
 /** Cups and spoons are displayed in both unit systems. */
@@ -28,7 +29,9 @@ const MAX_RELATIVE_ERROR = 0.06;
 const METRIC_SIGNIFICANT_DIGITS = 2;
 
 function isMeasurable(quantity: number, measure: Measure): boolean {
-  return measure.denominators.some((denominator) => hasDenominator(quantity, denominator));
+  return (
+    quantity >= measure.minQuantity && measure.denominators.some((denominator) => hasDenominator(quantity, denominator))
+  );
 }
 
 /** Returns the first unit and fraction of `measures` within MAX_RELATIVE_ERROR of `amount`, else the finest one. */
