@@ -5,7 +5,7 @@ import { TEST_TIME } from '../create-records';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
 import { createMemoryStorage } from './memory-storage';
 
-export type Backend = Pick<AppDependencies, 'auth' | 'backendApi' | 'remoteRecordStore'>;
+type Backend = Pick<AppDependencies, 'auth' | 'backendApi' | 'remoteRecordStore'>;
 
 /** Resolves as soon as the state of `store` satisfies `predicate`. */
 export function waitForState<State>(store: ReadonlyStore<State>, predicate: (state: State) => boolean) {
@@ -26,7 +26,7 @@ export function createTestDevice<DeviceBackend extends Backend>(backend: DeviceB
   const storage = createMemoryStorage();
   const networkMonitor = createFakeNetworkMonitor();
   const clock = { time: TEST_TIME, getTime: () => clock.time };
-  const dependencies: Partial<AppDependencies> = { ...backend, storage, networkMonitor, clock };
+  const dependencies: Partial<AppDependencies> = { ...backend, storage, networkMonitor, clock, regionCode: null };
   // The session store uses none of the other dependencies.
   const sessionStore = createSessionStore(dependencies as AppDependencies);
   let stopSessionStore: (() => void) | null = null;
