@@ -10,6 +10,10 @@ export interface ItemParts {
   amountPhrase: AmountPhrase | null;
 }
 
+function isPluralCount(phrase: AmountPhrase | null): boolean {
+  return phrase?.amount.unit === null && (phrase.amount.quantity ?? 0) > 1;
+}
+
 /** Returns the names and amounts of a clause in order, each as a separate element. */
 function listParts(line: string, phrases: readonly Phrase[], isDelimited: boolean): ItemParts[] {
   const groups: { amountPhrase: AmountPhrase | null; namePhrases: Phrase[] }[] = [
@@ -22,7 +26,10 @@ function listParts(line: string, phrases: readonly Phrase[], isDelimited: boolea
   }
   return groups.flatMap(({ amountPhrase, namePhrases }) => [
     ...(amountPhrase ? [{ nameSpan: null, amountPhrase }] : []),
-    ...splitNames(line, namePhrases, isDelimited).map((name) => ({ nameSpan: getSpan(name), amountPhrase: null })),
+    ...splitNames(line, namePhrases, { isDelimited, expectsPlural: isPluralCount(amountPhrase) }).map((name) => ({
+      nameSpan: getSpan(name),
+      amountPhrase: null,
+    })),
   ]);
 }
 

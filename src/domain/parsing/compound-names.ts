@@ -22,6 +22,7 @@ const DESSERTS = ['cake', 'pie', 'tart', 'muffin', 'cookie', 'cheesecake', 'mous
 // prettier-ignore
 const FRUIT_PRODUCTS = [
   ...DESSERTS, 'juice', 'jam', 'jelly', 'preserve', 'marmalade', 'chutney', 'crumble', 'smoothie', 'yoghurt', 'yogurt',
+  'vinegar', 'brandy', 'nectar',
 ];
 
 /** Foods in their own right, which continue a name only after certain foods: "fig jam", but "milk" and "jam". */
@@ -38,22 +39,23 @@ const HEAD_NOUNS_BY_CATEGORY: Partial<Record<IngredientCategory, string[]>> = {
   sweet: DESSERTS,
   nut: [...DESSERTS, 'oil', 'flour', 'butter', 'milk'],
   seed: ['oil', 'flour', 'butter', 'milk'],
-  herb: ['tea'],
+  herb: ['tea', 'oil', 'vinegar', 'pesto'],
   drink: ['vinegar'],
 };
 
-/** Returns true if the phrase ends in a plural noun. The first noun of an English compound is singular. */
-export function isPluralPhrase({ text }: Phrase): boolean {
-  return /[^su]s$/.test(text) && pluralize.singular(text) !== text;
+/** Returns true if `text` ends in a plural noun. The first noun of an English compound is singular. */
+export function isPlural(text: string): boolean {
+  return /[^su'’]s$/.test(text) && pluralize.singular(text) !== text;
 }
 
-/** Returns true if `nextPhrase` continues the name that `food` starts, although the catalog lacks the compound. */
-export function continuesName(food: Phrase, nextPhrase: Phrase): boolean {
+/** Returns true if `nextPhrase` continues the name that ends with `phrase`, although the catalog lacks the compound. */
+export function continuesName(phrase: Phrase, nextPhrase: Phrase): boolean {
   const headNoun = pluralize.singular(nextPhrase.text);
-  if (GENERAL_HEAD_NOUNS.has(headNoun)) return nextPhrase.type !== 'food' || !isPluralPhrase(food);
-  if (food.type !== 'food' || !food.ingredient || isPluralPhrase(food)) return false;
+  if (nextPhrase.type === 'note') return true;
+  if (GENERAL_HEAD_NOUNS.has(headNoun)) return nextPhrase.type !== 'food' || !isPlural(phrase.text);
+  if (phrase.type !== 'food' || !phrase.ingredient || isPlural(phrase.text)) return false;
 
-  const { category, lineage } = food.ingredient;
+  const { category, lineage } = phrase.ingredient;
   // "cheddar cheese", "penne pasta"
   const isAncestor = nextPhrase.type === 'food' && lineage.indexOf(nextPhrase.ingredient?.name ?? '') > 0;
   return isAncestor || (HEAD_NOUNS_BY_CATEGORY[category]?.includes(headNoun) ?? false);

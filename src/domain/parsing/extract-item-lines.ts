@@ -1,65 +1,59 @@
-import { findIngredientMentions } from '@domain/ingredients/find-ingredient-mentions';
-import { isKnownIngredient } from '@domain/ingredients/resolve-ingredient';
+import { hasOnlyHeadingWords, isHeading, removeLabel } from './headings';
 import { normalizeText } from './normalize-text';
 
 export interface ListLine {
   text: string;
   /** True if the line started with a bullet, a list number or a checkbox. */
   hasMarker: boolean;
+  /** True if it is the first line or follows a line without content. */
+  startsParagraph: boolean;
 }
 
 /** "[07/01, 18:02] Sam: ", which WhatsApp puts before each copied message. */
 const CHAT_PREFIX_PATTERN = /^\[\d[^\]]{4,30}\] [^:]{1,40}: ?/;
-const MARKER_PATTERN =
-  /^(?:(?:[-–—*+>•‣⁃∙·\u2190-\u21ff\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]\ufe0f?|\[[ x✓]?\]|\( ?\)|\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[a-z]\)) ?)+/i;
+
+/** The ranges are arrows, geometric shapes, ballot boxes, dingbats and the private-use bullets of word processors. */
+const BULLET = String.raw`[-–—*+>•‣⁃∙·\u2190-\u21ff\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]\ufe0f?`;
+const CHECKBOX = String.raw`\[[ x✓]?\]|\( ?\)`;
+const LIST_NUMBER = String.raw`\(?(?:\d{1,3}|[a-z])\)|\d{1,3}\.(?!\d)`;
+const MARKER_PATTERN = new RegExp(`^(?:(?:${BULLET}|${CHECKBOX}|${LIST_NUMBER}) ?)+`, 'i');
+const INLINE_LIST_NUMBER_PATTERN = / \d{1,2}[.)] /g;
+
 const EMOJI_PATTERN =
   /[\d#*]\ufe0f?\u20e3|[\u{1f000}-\u{1faff}\u{e0020}-\u{e007f}\u2300-\u23ff\u2600-\u27bf\u2b00-\u2bff]|\ufe0f|\u200d/gu;
 /** Markdown and chat emphasis, and quotation marks. An asterisk between digits is a multiplication sign. */
 const MARKUP_PATTERN = /["“”„«»_`]|(?<!\d ?)\*|\*(?! ?\d)/g;
 
-// prettier-ignore
-const HEADING_WORDS = new Set([
-  'shopping', 'shop', 'grocery', 'groceries', 'list', 'ingredient', 'ingredients', 'inventory', 'supermarket',
-  'fridge', 'freezer', 'pantry', 'cupboard', 'market', 'weekly', 'week', 'weekend', 'my', 'our', 'the', 'this', 'for',
-  'item', 'items', 'name', 'food', 'quantity', 'qty', 'amount', 'unit', 'units', 'serves', 'servings',
-]);
+function hasContent(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
 
-function parseLine(rawLine: string): ListLine {
+/** Under a header row such as "Item,Qty,Unit", the delimiter separates the columns of one item. */
+function joinColumns(lines: string[]): string[] {
+  const delimiter = lines
+    .find((line) => /\w"? ?[,;|] ?"?\w/.test(line) && hasOnlyHeadingWords(line))
+    ?.match(/[,;|]/)?.[0];
+  if (!delimiter) return lines;
+  return lines.map((line) => line.replace(/"[^"]*"|[,;|]/g, (match) => (match === delimiter ? ' ' : match)));
+}
+
+function parseLine(rawLine: string, previousLine: string): ListLine {
   const line = rawLine.trim().replace(CHAT_PREFIX_PATTERN, '');
-  const text = line.replace(MARKER_PATTERN, '').replace(EMOJI_PATTERN, ' ').replace(MARKUP_PATTERN, ' ');
-  return { text: text.replace(/ +/g, ' ').trim(), hasMarker: MARKER_PATTERN.test(line) && !line.endsWith('*') };
-}
-
-function hasOnlyHeadingWords(text: string): boolean {
-  const words = text.toLowerCase().match(/\p{L}+/gu);
-  return words !== null && words.every((word) => HEADING_WORDS.has(word));
-}
-
-/** A heading needs a line after it, so the only line of a text is never one. */
-function isHeading(line: ListLine, nextLine: ListLine | undefined): boolean {
-  if (!nextLine) return false;
-  if (line.text.endsWith(':') || /^#+ /.test(line.text)) return true;
-  if (line.hasMarker) return false;
-  return (
-    hasOnlyHeadingWords(line.text) || (nextLine.hasMarker && !/^\d/.test(line.text) && !isKnownIngredient(line.text))
-  );
-}
-
-/** Removes the label of "Dairy: milk, cheese", and keeps "eggs: 6" and "eggs: 6, milk: 2 l". */
-function removeLabel(text: string): string {
-  const [label, content, ...furtherParts] = text.split(':').map((part) => part.trim());
-  if (!label || !content || furtherParts.length > 0 || /[\d,;]/.test(label)) return text;
-  if (hasOnlyHeadingWords(label)) return content;
-  const isItemWithAmount = isKnownIngredient(label) && /^x?\p{N}/u.test(content);
-  return !isItemWithAmount && findIngredientMentions(content).length > 0 ? content : text;
+  const delimitedLine = /^1[.)] /.test(line) ? line.replace(INLINE_LIST_NUMBER_PATTERN, ', ') : line;
+  const text = delimitedLine.replace(MARKER_PATTERN, '').replace(EMOJI_PATTERN, ' ').replace(MARKUP_PATTERN, ' ');
+  const isEmphasized = /^\*+[^* ]/.test(line) && line.endsWith('*');
+  return {
+    text: text.replace(/ +/g, ' ').trim(),
+    hasMarker: MARKER_PATTERN.test(line) && !isEmphasized,
+    startsParagraph: !hasContent(previousLine),
+  };
 }
 
 /** Returns the lines of `text` that hold items, without headings, list markers, emoji or markup. */
 export function extractItemLines(text: string): ListLine[] {
-  return normalizeText(text)
-    .split('\n')
-    .map(parseLine)
-    .filter((line) => /[\p{L}\p{N}]/u.test(line.text))
+  return joinColumns(normalizeText(text).split('\n'))
+    .map((line, index, lines) => parseLine(line, lines[index - 1] ?? ''))
+    .filter((line) => hasContent(line.text))
     .filter((line, index, lines) => !isHeading(line, lines[index + 1]))
     .map((line) => ({ ...line, text: removeLabel(line.text) }));
 }

@@ -17,11 +17,13 @@ type WrittenItem = Omit<ParsedItem, 'name'>;
 
 const UNKNOWN_AMOUNT: Amount = { quantity: null, unit: null };
 
-/** Returns true if a line is punctuated or is one item in recipe form ("2 tbsp lime pickle"), unlike a transcript. */
+/** Returns true if a line is punctuated, or has one numeral for each item ("2 tbsp lime pickle"), unlike a transcript. */
 function isWrittenLine(phrases: readonly Phrase[]): boolean {
   if (phrases.slice(0, -1).some(({ type }) => type === 'separator')) return true;
-  const markers = phrases.filter(({ type }) => type === 'amount' || type === 'filler' || type === 'conjunction');
-  return markers.length === 1 && /\p{N}/u.test(markers[0]?.text ?? '');
+  if (phrases[0]?.type === 'filler') return false;
+  const amounts = phrases.filter(({ type }) => type === 'amount');
+  const conjunctionCount = phrases.filter(({ type }) => type === 'conjunction').length;
+  return amounts.length === conjunctionCount + 1 && amounts.every(({ text }) => /\p{N}/u.test(text));
 }
 
 /** Adds an amount that has no name of its own to `items`. */

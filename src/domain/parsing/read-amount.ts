@@ -10,13 +10,10 @@ type AmountResult = ReadResult<KnownAmount>;
 
 const MULTIPLICATION_SIGNS = ['x', '×', '*'];
 const CONTAINER_UNITS: Amount['unit'][] = ['can', 'jar', 'bottle', 'pack', 'bag', 'box', 'carton'];
-// prettier-ignore
-const UNIT_MODIFIERS = [
-  'small', 'medium', 'large', 'big', 'little', 'whole', 'full', 'thick', 'thin', 'fat',
-  'heaped', 'heaping', 'level', 'rounded', 'scant', 'generous', 'good', 'more',
-];
 /** A number before one of these describes the food: "2% milk", "8 inch tortillas". */
 const ATTRIBUTE_UNITS = ['%', 'percent', 'per', 'inch', 'inches', 'cm', 'mm', 'ply'];
+/** From this number on, the singular "pack" states a count: "12 pack eggs" is 12 eggs. */
+const MIN_PACK_SIZE = 4;
 
 function createResult(quantity: number, unit: Amount['unit'], nextIndex: number): AmountResult {
   return { value: { quantity, unit }, nextIndex };
@@ -27,8 +24,11 @@ function readSimpleAmount(tokens: readonly Token[], index: number): AmountResult
   const number = readNumber(tokens, index);
   if (!number || ATTRIBUTE_UNITS.includes(getTokenText(tokens, number.nextIndex))) return null;
 
-  const unitResult = readUnit(tokens, skipToken(tokens, number.nextIndex, UNIT_MODIFIERS));
+  const unitResult = readUnit(tokens, number.nextIndex);
   if (!unitResult) return createResult(number.value, null, number.nextIndex);
+  const isPackSize = getTokenText(tokens, number.nextIndex) === 'pack' && number.value >= MIN_PACK_SIZE;
+  if (isPackSize) return createResult(number.value, null, unitResult.nextIndex);
+
   const { unit, factor } = unitResult.value;
   return createResult(factor === 1 ? number.value : removeResidue(number.value * factor), unit, unitResult.nextIndex);
 }
@@ -93,10 +93,4 @@ export function readAmount(tokens: readonly Token[], index: number): ReadResult<
   if (first.value.unit === null) return readMultipack(tokens, first);
   const extended = readTrailingFraction(tokens, first) ?? readSubunit(tokens, first) ?? readMultiplier(tokens, first);
   return extended ?? { value: first.value, nextIndex: skipRestatement(tokens, first) };
-}
-
-/** Reads a unit without a number as one of that unit: "pinch", "large bag", "dozen". */
-export function readImplicitAmount(tokens: readonly Token[], index: number): ReadResult<Amount> | null {
-  const unitResult = readUnit(tokens, skipToken(tokens, index, UNIT_MODIFIERS));
-  return unitResult && createResult(unitResult.value.factor, unitResult.value.unit, unitResult.nextIndex);
 }

@@ -32,6 +32,12 @@ const DERIVED_UNITS: [string[], UnitDefinition][] = [
   [['deciliter', 'decilitre'], { unit: 'ml', factor: 100 }],
 ];
 
+// prettier-ignore
+const UNIT_MODIFIERS = [
+  'extra', 'very', 'small', 'medium', 'large', 'big', 'little', 'size', 'sized', 'whole', 'full', 'thick', 'thin', 'fat',
+  'fresh', 'heaped', 'heaping', 'level', 'rounded', 'scant', 'generous', 'good', 'more',
+];
+
 function listSpellings(name: string): string[] {
   const libraryUnit = unitsOfMeasure[name];
   const librarySpellings = libraryUnit ? [libraryUnit.short, ...(libraryUnit.alternates ?? [])] : [];
@@ -53,7 +59,7 @@ function createUnitIndex(): Map<string, UnitDefinition> {
 const UNIT_BY_SPELLING = createUnitIndex();
 
 /** Reads a unit of one word, or of two ("fl. oz"). */
-export function readUnit(tokens: readonly Token[], index: number): ReadResult<UnitDefinition> | null {
+function readUnitName(tokens: readonly Token[], index: number): ReadResult<UnitDefinition> | null {
   const firstWord = getTokenText(tokens, index);
   const secondIndex = skipToken(tokens, index + 1, ['.']);
   const twoWordUnit = UNIT_BY_SPELLING.get(`${firstWord} ${getTokenText(tokens, secondIndex)}`);
@@ -63,4 +69,9 @@ export function readUnit(tokens: readonly Token[], index: number): ReadResult<Un
   const oneWordUnit = UNIT_BY_SPELLING.get(tokens[index]?.text ?? '') ?? UNIT_BY_SPELLING.get(firstWord);
   const startsLongerWord = tokens[index + 1]?.isAttached && tokens[index + 1]?.type === 'word';
   return oneWordUnit && !startsLongerWord ? { value: oneWordUnit, nextIndex: index + 1 } : null;
+}
+
+/** Reads a unit after at most two modifiers: "kg", "heaped tsp", "medium-sized heads". */
+export function readUnit(tokens: readonly Token[], index: number): ReadResult<UnitDefinition> | null {
+  return readUnitName(tokens, skipToken(tokens, skipToken(tokens, index, UNIT_MODIFIERS), UNIT_MODIFIERS));
 }

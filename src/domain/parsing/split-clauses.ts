@@ -24,23 +24,32 @@ function isDescription({ phrases }: Clause): boolean {
   );
 }
 
+function startsItem({ phrases }: Clause): boolean {
+  return phrases[0]?.type === 'amount' || phrases[0]?.type === 'filler';
+}
+
+/** Returns true if `clause` supplies the food of a description before it: "and green peppers" after "red". */
+function completesDescription(clause: Clause | undefined): boolean {
+  return clause?.delimiter?.type === 'conjunction' && !startsItem(clause) && !isDescription(clause);
+}
+
 /**
  * Splits a line's phrases at separators and conjunctions. A description stays with the food before it
- * ("onion, peeled and chopped") or, if there is none or it has an amount, after it ("2 red and green peppers").
+ * ("onion, peeled and chopped") or after it ("red and green peppers", "2 boneless, skinless thighs").
  */
 export function splitClauses(phrases: readonly Phrase[]): Clause[] {
   const clauses: Clause[] = [];
   let isFoodExpected = false;
-  for (const clause of splitAtDelimiters(phrases)) {
+  splitAtDelimiters(phrases).forEach((clause, index, allClauses) => {
     const previousClause = clauses.at(-1);
-    const startsItem = ['amount', 'filler'].includes(clause.phrases[0]?.type ?? '');
-    if (previousClause && clause.delimiter && !startsItem && (isFoodExpected || isDescription(clause))) {
+    const describesPrevious = isDescription(clause) && !completesDescription(allClauses[index + 1]);
+    if (previousClause && clause.delimiter && !startsItem(clause) && (isFoodExpected || describesPrevious)) {
       previousClause.phrases.push({ ...clause.delimiter, type: 'connector' }, ...clause.phrases);
       isFoodExpected &&= isDescription(clause);
     } else {
       clauses.push(clause);
       isFoodExpected = isDescription(clause);
     }
-  }
+  });
   return clauses;
 }

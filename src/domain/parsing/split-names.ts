@@ -1,5 +1,12 @@
-import { continuesName, isPluralPhrase } from './compound-names';
+import { continuesName, isPlural } from './compound-names';
 import type { Phrase } from './phrase';
+
+interface SplitContext {
+  /** True if the user has marked where items end, so that two adjacent foods are one compound: "lemon chicken". */
+  isDelimited: boolean;
+  /** True after a count above 1, whose name ends at a plural: "six | plum tomatoes". */
+  expectsPlural: boolean;
+}
 
 /** A possible start of a new name, at `index` of a phrase list. */
 interface Boundary {
@@ -7,38 +14,42 @@ interface Boundary {
   followsPlural: boolean;
 }
 
-function isHyphenated(line: string, phrase: Phrase): boolean {
-  return line[phrase.startIndex - 1] === '-';
+function canEndName({ type, text }: Phrase): boolean {
+  return type === 'food' || (type === 'unknown' && isPlural(text));
 }
 
 /**
- * Finds where the name of the food at `foodIndex` ends, given that the next food is at `nextFoodIndex`.
- * Words between the two describe the second food ("eggs | smoked tofu") unless they continue the first.
+ * Finds where each name can end. The words between two foods describe the second ("eggs | smoked tofu") unless they
+ * continue the first ("mint leaves | tofu"), and a connector between them prevents a boundary ("tuna in oil").
  */
-function findBoundary(
-  line: string,
-  phrases: readonly Phrase[],
-  foodIndex: number,
-  nextFoodIndex: number,
-): Boundary | null {
-  const [food, ...followingPhrases] = phrases.slice(foodIndex, nextFoodIndex + 1);
-  if (!food || followingPhrases.some(({ type }) => type === 'connector')) return null;
-
-  let lastPhrase = food;
-  for (const [offset, phrase] of followingPhrases.entries()) {
-    const isContinuation = phrase.type === 'note' || isHyphenated(line, phrase) || continuesName(lastPhrase, phrase);
-    if (!isContinuation) return { index: foodIndex + 1 + offset, followsPlural: isPluralPhrase(lastPhrase) };
-    lastPhrase = phrase;
+function findBoundaries(line: string, phrases: readonly Phrase[], isDelimited: boolean): Boundary[] {
+  const boundaries: Boundary[] = [];
+  let nameEnd: Phrase | null = null;
+  let pendingBoundary: Boundary | null = null;
+  for (const [index, phrase] of phrases.entries()) {
+    if (phrase.type === 'connector') {
+      nameEnd = null;
+      pendingBoundary = null;
+    } else if (nameEnd && !pendingBoundary && (line[phrase.startIndex - 1] === '-' || continuesName(nameEnd, phrase))) {
+      nameEnd = phrase;
+    } else {
+      if (nameEnd) pendingBoundary ??= { index, followsPlural: isPlural(nameEnd.text) };
+      if (isDelimited ? phrase.type !== 'food' : !canEndName(phrase)) continue;
+      if (pendingBoundary) boundaries.push(pendingBoundary);
+      nameEnd = phrase;
+      pendingBoundary = null;
+    }
   }
-  return null;
+  const endsWithUnknownName = !isDelimited && pendingBoundary?.followsPlural && phrases.at(-1)?.type === 'unknown';
+  return pendingBoundary && endsWithUnknownName ? [...boundaries, pendingBoundary] : boundaries;
 }
 
-function findBoundaries(line: string, phrases: readonly Phrase[]): Boundary[] {
-  const foodIndexes = phrases.flatMap(({ type }, index) => (type === 'food' ? [index] : []));
-  return foodIndexes.flatMap((foodIndex, position) => {
-    const nextFoodIndex = foodIndexes[position + 1];
-    return nextFoodIndex === undefined ? [] : (findBoundary(line, phrases, foodIndex, nextFoodIndex) ?? []);
-  });
+function selectBoundaries(boundaries: Boundary[], endsWithPlural: boolean, context: SplitContext): Boundary[] {
+  const [firstBoundary, secondBoundary] = boundaries;
+  if (!firstBoundary || firstBoundary.followsPlural) return boundaries;
+  const isSecondNamePlural = secondBoundary?.followsPlural ?? endsWithPlural;
+  const isCompound = (context.isDelimited && !secondBoundary) || (context.expectsPlural && isSecondNamePlural);
+  return isCompound ? boundaries.slice(1) : boundaries;
 }
 
 function trimConnectors(phrases: readonly Phrase[]): Phrase[] {
@@ -46,15 +57,12 @@ function trimConnectors(phrases: readonly Phrase[]): Phrase[] {
   return phrases.slice(isContent.indexOf(true), isContent.lastIndexOf(true) + 1);
 }
 
-/**
- * Splits `phrases`, which hold no amount, filler or delimiter, into names: "eggs | spinach | feta".
- * If `isDelimited`, the user has marked where items end, so two adjacent foods are one compound ("lemon chicken").
- */
-export function splitNames(line: string, phrases: readonly Phrase[], isDelimited: boolean): Phrase[][] {
-  const boundaries = findBoundaries(line, phrases);
-  const isCompound = isDelimited && boundaries.length === 1 && !boundaries[0]?.followsPlural;
-  const startIndexes = [0, ...(isCompound ? [] : boundaries.map(({ index }) => index))];
+/** Splits `phrases`, which hold no amount, filler or delimiter, into names: "eggs | spinach | feta". */
+export function splitNames(line: string, phrases: readonly Phrase[], context: SplitContext): Phrase[][] {
+  const candidates = findBoundaries(line, phrases, context.isDelimited);
+  const boundaries = selectBoundaries(candidates, isPlural(phrases.at(-1)?.text ?? ''), context);
+  const startIndexes = [0, ...boundaries.map(({ index }) => index)];
   return startIndexes
-    .map((startIndex, position) => trimConnectors(phrases.slice(startIndex, startIndexes[position + 1])))
+    .map((startIndex, nameIndex) => trimConnectors(phrases.slice(startIndex, startIndexes[nameIndex + 1])))
     .filter((name) => name.length > 0);
 }

@@ -26,6 +26,9 @@ describe('parseIngredientList', () => {
     ['2 eggs,3 onions,, and milk.', 'eggs=2 | onions=3 | milk'],
     ['Milk 2 l. Bread. 2 tbsp. sugar', 'Milk=2 l | Bread | sugar=2 tbsp'],
     ['milk / bread / 2 eggs', 'milk | bread | eggs=2'],
+    ['milk, juice, bags', 'milk | juice | bags'],
+    ['eggs, red and green peppers', 'eggs | red and green peppers'],
+    ['leek and potato, leek and potato soup', 'leek | potato | leek and potato soup'],
     ['milk - bread - eggs', 'milk | bread | eggs'],
   ])('splits "%s" at its delimiters', (text, expectedSummary) => {
     expect(parseToSummary(text)).toBe(expectedSummary);
@@ -39,6 +42,7 @@ describe('parseIngredientList', () => {
     ['a 1 kg bag of rice', 'rice=1 kg'],
     ['bag of rice, pinch salt', 'rice=1 bag | salt=1 pinch'],
     ['a 12 pack of eggs, 2 packs of butter', 'eggs=12 | butter=2 pack'],
+    ['2 medium-sized heads of lettuce', 'lettuce=2 head'],
     ['2x milk, 3eggs', 'milk=2 | eggs=3'],
     ['2 cloves garlic, 3 cloves', 'garlic=2 clove | cloves=3'],
   ])('reads the leading amounts of "%s"', (text, expectedSummary) => {
@@ -65,6 +69,8 @@ describe('parseIngredientList', () => {
     ['um there is some rice and uh about three carrots left in the fridge', 'rice | carrots=3'],
     ['can you add a can of chickpeas to my shopping list please', 'chickpeas=1 can'],
     ['two hundred and fifty grams of butter half a litre of milk', 'butter=250 g | milk=0.5 l'],
+    ['six damson tomatoes two cloves of garlic', 'damson tomatoes=6 | garlic=2 clove'],
+    ['what should we make for dinner with leeks and ham', 'leeks | ham'],
     ['two eggs and half an onion', 'eggs=2 | onion=0.5'],
   ])('splits the transcript "%s"', (text, expectedSummary) => {
     expect(parseToSummary(text)).toBe(expectedSummary);
