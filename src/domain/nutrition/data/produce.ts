@@ -1,0 +1,106 @@
+import type { NutritionRow } from '../nutrition-row';
+
+/** Vegetables, fruit, mushrooms and herbs: raw, unless the name says otherwise. */
+export const PRODUCE_ROWS: readonly NutritionRow[] = [
+  ['apple', '09003', 52, 0.26, 13.81, 0.17, { piece: 182, cup: 125 }],
+  ['apricot', '09021', 48, 1.4, 11.12, 0.39, { piece: 35, cup: 155 }],
+  ['artichoke', '11007', 47, 3.27, 10.51, 0.15, { piece: 128 }],
+  ['asparagus', '11011', 20, 2.2, 3.88, 0.12, { piece: 16, cup: 134, stalk: 16 }],
+  ['aubergine', '11209', 25, 0.98, 5.88, 0.18, { cup: 82, piece: 300 }], // Estimated: piece
+  ['avocado', '09037', 160, 2, 8.53, 14.66, { piece: 140, cup: 150 }], // Estimated: piece
+  ['banana', '09040', 89, 1.09, 22.84, 0.33, { piece: 118, cup: 225 }],
+  ['basil', '02044', 23, 3.15, 2.65, 0.64, { cup: 24 }],
+  ['bay leaf', '02004', 313, 7.61, 74.97, 8.36, { cup: 29 }],
+  ['bean sprout', '11043', 30, 3.04, 5.94, 0.18, { cup: 104 }],
+  ['beetroot', '11080', 43, 1.61, 9.56, 0.17, { cup: 136 }],
+  ['bell pepper', '11821', 31, 0.99, 6.03, 0.3, { piece: 119, cup: 149 }],
+  ['blackberry', '09042', 43, 1.39, 9.61, 0.49, { cup: 144 }],
+  ['blueberry', '09050', 57, 0.74, 14.49, 0.33, { piece: 1.4, cup: 148 }],
+  ['broccoli', '11090', 34, 2.82, 6.64, 0.37, { cup: 91, bunch: 608, stalk: 151, piece: 350, head: 350 }], // Estimated: piece, head
+  ['brussels sprout', '11098', 43, 3.38, 8.95, 0.3, { piece: 19, cup: 88 }],
+  ['butternut squash', '11485', 45, 1, 11.69, 0.1, { cup: 140, piece: 900 }], // Estimated: piece
+  ['cabbage', '11109', 25, 1.28, 5.8, 0.1, { cup: 89, head: 908, piece: 908 }],
+  ['carrot', '11124', 41, 0.93, 9.58, 0.24, { piece: 61, cup: 128, slice: 3 }],
+  ['cauliflower', '11135', 25, 1.92, 4.97, 0.28, { cup: 107, head: 588, piece: 588 }],
+  ['celeriac', '11141', 42, 1.5, 9.2, 0.3, { cup: 156, piece: 600 }], // Estimated: piece
+  ['celery', '11143', 16, 0.69, 2.97, 0.17, { piece: 40, cup: 101, stalk: 40, stick: 40 }],
+  ['chard', '11147', 19, 1.8, 3.74, 0.2, { cup: 36, bunch: 250 }], // Estimated: bunch
+  ['cherry', '09070', 63, 1.06, 16.01, 0.2, { piece: 8.2, cup: 138 }],
+  ['cherry tomato', '11529', 18, 0.88, 3.89, 0.2, { piece: 17, cup: 149, slice: 20 }],
+  ['chilli', '11819', 40, 1.87, 8.81, 0.44, { cup: 150, piece: 15 }], // Estimated: piece
+  ['chive', '11156', 30, 3.27, 4.35, 0.73, { cup: 48 }],
+  ['coconut', '12104', 354, 3.33, 15.23, 33.49, { piece: 397, cup: 80 }],
+  ['coriander', '11165', 23, 2.13, 3.67, 0.52, { cup: 16, sprig: 2.2 }],
+  ['courgette', '11477', 17, 1.21, 3.11, 0.32, { piece: 196, cup: 124, slice: 9.9 }],
+  ['cranberry', '09078', 46, 0.46, 11.97, 0.13, { cup: 110 }],
+  ['cucumber', '11205', 15, 0.65, 3.63, 0.11, { piece: 301, cup: 104 }],
+  ['date', '09087', 282, 2.45, 75.03, 0.39, { piece: 7.1, cup: 147 }],
+  ['dill', '02045', 43, 3.46, 7.02, 1.12, { cup: 8.9, sprig: 0.2 }],
+  ['fennel', '11957', 31, 1.24, 7.3, 0.2, { cup: 87, piece: 234 }],
+  ['fig', '09089', 74, 0.75, 19.18, 0.3, { piece: 50 }],
+  ['garlic', '11215', 149, 6.36, 33.06, 0.5, { cup: 136, clove: 3, piece: 3, head: 40 }], // Estimated: head
+  ['ginger', '11216', 80, 1.82, 17.77, 0.75, { cup: 96, slice: 2.2 }],
+  ['goji berry', '09110', 349, 14.26, 77.06, 0.39, { cup: 90 }],
+  ['grape', '09132', 69, 0.72, 18.1, 0.16, { piece: 4.9, cup: 151 }],
+  ['grapefruit', '09111', 32, 0.63, 8.08, 0.1, { piece: 256, cup: 230 }],
+  ['green bean', '11052', 31, 1.83, 6.97, 0.22, { piece: 5.5, cup: 100 }],
+  ['green pepper', '11333', 20, 0.86, 4.64, 0.17, { piece: 119, cup: 149 }],
+  ['kale', '11233', 49, 4.28, 8.75, 0.93, { cup: 16, bunch: 200 }], // Estimated: bunch
+  ['kiwi', '09148', 61, 1.14, 14.66, 0.52, { piece: 69, cup: 180 }],
+  ['leek', '11246', 61, 1.5, 14.15, 0.3, { piece: 89, cup: 89, slice: 6 }],
+  ['lemon', '09150', 29, 1.1, 9.32, 0.3, { piece: 58, cup: 212 }],
+  ['lemon juice', '09152', 22, 0.35, 6.9, 0.24, { cup: 244 }],
+  ['lemon zest', '09156', 47, 1.5, 16, 0.3, { cup: 96 }],
+  ['lettuce', '11253', 15, 1.36, 2.87, 0.15, { cup: 36, head: 360, piece: 360 }],
+  ['lime', '09159', 30, 0.7, 10.54, 0.2, { piece: 67 }],
+  ['lime juice', '09160', 25, 0.42, 8.42, 0.07, { cup: 242 }],
+  ['mandarin', '09218', 53, 0.81, 13.34, 0.31, { piece: 88, cup: 195 }],
+  ['mangetout', '11300', 42, 2.8, 7.55, 0.2, { cup: 98 }],
+  ['mango', '09176', 60, 0.82, 14.98, 0.38, { piece: 336, cup: 165 }],
+  ['melon', '09181', 34, 0.84, 8.16, 0.19, { piece: 552, cup: 177 }],
+  ['mint', '02065', 44, 3.29, 8.41, 0.73, { cup: 91 }],
+  ['mushroom', '11260', 22, 3.09, 3.26, 0.34, { piece: 18, cup: 70 }],
+  ['nectarine', '09191', 44, 1.06, 10.55, 0.32, { piece: 142, cup: 143 }],
+  ['new potato', '11352', 77, 2.05, 17.49, 0.09, { piece: 45, cup: 150 }], // Estimated: piece
+  ['okra', '11278', 33, 1.93, 7.45, 0.19, { cup: 100 }],
+  ['olive', '09193', 115, 0.84, 6.26, 10.68, { piece: 4.4, cup: 134 }],
+  ['onion', '11282', 40, 1.1, 9.34, 0.1, { piece: 110, cup: 160, slice: 14 }],
+  ['orange', '09200', 47, 0.94, 11.75, 0.12, { piece: 131, cup: 180 }],
+  ['orange zest', '09216', 97, 1.5, 25, 0.2, { cup: 96 }],
+  ['pak choi', '11116', 13, 1.5, 2.18, 0.2, { cup: 70, head: 120, piece: 120 }], // Estimated: piece, head
+  ['parsley', '11297', 36, 2.97, 6.33, 0.79, { cup: 60, sprig: 1 }],
+  ['parsnip', '11298', 75, 1.2, 17.99, 0.3, { cup: 133, piece: 120 }], // Estimated: piece
+  ['pea', '11304', 81, 5.42, 14.45, 0.4, { cup: 145 }],
+  ['peach', '09236', 39, 0.91, 9.54, 0.25, { piece: 150, cup: 154 }],
+  ['pear', '09252', 57, 0.36, 15.23, 0.14, { piece: 178, cup: 140 }],
+  ['pineapple', '09266', 50, 0.54, 13.12, 0.12, { piece: 905, cup: 165, slice: 166 }],
+  ['plum', '09279', 46, 0.7, 11.42, 0.28, { piece: 66, cup: 165 }],
+  ['pomegranate', '09286', 83, 1.67, 18.7, 1.17, { piece: 282, cup: 174 }],
+  ['potato', '11352', 77, 2.05, 17.49, 0.09, { piece: 213, cup: 150 }],
+  ['pumpkin', '11422', 26, 1, 6.5, 0.1, { cup: 116 }],
+  ['radish', '11429', 16, 0.68, 3.4, 0.1, { piece: 4.5, cup: 116, slice: 1 }],
+  ['raisin', '09298', 299, 3.07, 79.18, 0.46, { piece: 0.5, cup: 165 }],
+  ['raspberry', '09302', 52, 1.2, 11.94, 0.65, { piece: 1.9, cup: 123 }],
+  ['red cabbage', '11112', 31, 1.43, 7.37, 0.16, { cup: 89, head: 839, piece: 839 }],
+  ['red pepper', '11821', 31, 0.99, 6.03, 0.3, { piece: 119, cup: 149 }],
+  ['rhubarb', '09307', 21, 0.9, 4.54, 0.2, { cup: 122, stalk: 51 }],
+  ['rocket', '11959', 25, 2.58, 3.65, 0.66, { cup: 20 }],
+  ['rosemary', '02063', 131, 3.31, 20.7, 5.86, { cup: 27 }],
+  ['shallot', '11677', 72, 2.5, 16.8, 0.1, { cup: 160, piece: 30 }], // Estimated: piece
+  ['spinach', '11457', 23, 2.86, 3.63, 0.39, { cup: 30, bunch: 340, bag: 284 }],
+  ['spring onion', '11291', 32, 1.83, 7.34, 0.19, { piece: 15, cup: 100, bunch: 100, stalk: 15 }], // Estimated: bunch
+  ['squash', '11643', 34, 0.95, 8.59, 0.13, { cup: 116 }],
+  ['strawberry', '09316', 32, 0.67, 7.68, 0.3, { piece: 12, cup: 152 }],
+  ['swede', '11435', 37, 1.08, 8.62, 0.16, { piece: 386, cup: 140 }],
+  ['sweet potato', '11507', 86, 1.57, 20.12, 0.05, { cup: 133, piece: 130 }],
+  ['sweetcorn', '11167', 86, 3.27, 18.7, 1.35, { piece: 102, cup: 145 }],
+  ['thyme', '02049', 101, 5.56, 24.45, 1.68, { cup: 38 }],
+  ['tinned tomato', '11531', 16, 0.79, 3.47, 0.25, { cup: 240, can: 400 }], // Estimated: can
+  ['tomatillo', '11954', 32, 0.96, 5.84, 1.02, { piece: 34, cup: 132 }],
+  ['tomato', '11529', 18, 0.88, 3.89, 0.2, { piece: 123, cup: 180, slice: 20 }],
+  ['turnip', '11564', 28, 0.9, 6.43, 0.1, { piece: 122, cup: 130, slice: 15 }],
+  ['vegetable', '11583', 72, 3.33, 13.47, 0.52, {}],
+  ['watercress', '11591', 11, 2.3, 1.29, 0.1, { cup: 34 }],
+  ['watermelon', '09326', 30, 0.61, 7.55, 0.15, { piece: 12.2, cup: 154 }],
+  ['yellow pepper', '11951', 27, 1, 6.32, 0.21, { piece: 186 }],
+];

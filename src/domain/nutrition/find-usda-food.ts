@@ -1,0 +1,80 @@
+import { analyzeName } from '@domain/ingredients/analyze-name';
+import type { Ingredient, IngredientCategory } from '@domain/ingredients/ingredient';
+import type { Unit } from '@domain/quantities/amount';
+import type { Nutrition } from '@domain/recipes/recipe';
+import { ANIMAL_FOOD_ROWS } from './data/animal-foods';
+import { PRODUCE_ROWS } from './data/produce';
+import { REPRESENTATIVE_PARENTS } from './data/representative-parents';
+import { COOKED_ROWS, DRIED_ROWS, TINNED_ROWS } from './data/state-variants';
+import { STORE_CUPBOARD_ROWS } from './data/store-cupboard';
+import { getFoodState, type FoodState } from './get-food-state';
+import type { NutritionRow, PortionWeights } from './nutrition-row';
+
+interface UsdaFood {
+  usdaId: string;
+  per100Grams: Nutrition;
+  portionWeights: PortionWeights;
+}
+
+type RowIndex = ReadonlyMap<string, UsdaFood>;
+
+interface StateTable {
+  rows: RowIndex;
+  /** The categories that the state changes so little that the default row serves. */
+  unaffectedCategories: readonly IngredientCategory[];
+}
+
+function indexRows(rows: readonly NutritionRow[]): RowIndex {
+  return new Map(
+    rows.map(([catalogName, usdaId, kcal, protein_g, carbs_g, fat_g, portionWeights]) => [
+      catalogName,
+      { usdaId, per100Grams: { kcal, protein_g, carbs_g, fat_g }, portionWeights },
+    ]),
+  );
+}
+
+const DEFAULT_ROWS = indexRows([...PRODUCE_ROWS, ...ANIMAL_FOOD_ROWS, ...STORE_CUPBOARD_ROWS]);
+
+const STATE_TABLES: Record<Exclude<FoodState, 'default' | 'derived'>, StateTable> = {
+  dried: {
+    rows: indexRows(DRIED_ROWS),
+    unaffectedCategories: ['grain', 'pasta', 'bakery', 'nut', 'seed', 'spice', 'baking', 'drink'],
+  },
+  cooked: {
+    rows: indexRows(COOKED_ROWS),
+    unaffectedCategories: ['vegetable', 'fruit', 'mushroom', 'egg', 'cheese', 'nut', 'seed', 'bakery'],
+  },
+  tinned: {
+    rows: indexRows(TINNED_ROWS),
+    unaffectedCategories: ['vegetable', 'fruit', 'mushroom', 'shellfish', 'condiment', 'plant_substitute'],
+  },
+};
+
+/** Returns null unless `name` denotes exactly one catalog food: "almond croissant" and "vegan bacon" do not. */
+function resolveSingleFood(name: string): Ingredient | null {
+  const { foods, isKnown } = analyzeName(name);
+  const [food, ...otherFoods] = foods;
+  if (!food || !isKnown || otherFoods.length > 0) return null;
+  const isImitation = food.ingredient.traits.has('meat') && !food.traits.includes('meat');
+  return isImitation ? null : food.ingredient;
+}
+
+function findInLineage(rows: RowIndex, ingredient: Ingredient): UsdaFood | null {
+  const name = ingredient.lineage.find((ancestor) => rows.has(ancestor));
+  if (name === undefined || (name !== ingredient.name && !REPRESENTATIVE_PARENTS.has(name))) return null;
+  return rows.get(name) ?? null;
+}
+
+/** Returns the USDA row for a recipe ingredient. `unit` matters: 200 g of lentils are dry, and a can of them is not. */
+export function findUsdaFood(name: string, unit: Unit | null): UsdaFood | null {
+  const ingredient = resolveSingleFood(name);
+  const state = getFoodState(name);
+  if (!ingredient || state === 'derived') return null;
+
+  const defaultRow = findInLineage(DEFAULT_ROWS, ingredient);
+  if (unit === 'can') return findInLineage(STATE_TABLES.tinned.rows, ingredient) ?? defaultRow;
+  if (state === 'default') return defaultRow;
+
+  const { rows, unaffectedCategories } = STATE_TABLES[state];
+  return findInLineage(rows, ingredient) ?? (unaffectedCategories.includes(ingredient.category) ? defaultRow : null);
+}
