@@ -1,0 +1,147 @@
+import {
+  CANNED_PULSES,
+  FRESH_TOMATOES,
+  LEAFY_GREENS,
+  MELTING_CHEESES,
+  SALAD_CHEESES,
+  SALAD_LEAVES,
+  SOFT_CHEESES,
+  TOPPING_CHEESES,
+  WOK_PROTEINS,
+  YOGHURTS,
+} from '../data/food-groups';
+import type { DishTemplate } from '../dish-template';
+import {
+  BREAD,
+  CURED_MEAT,
+  DRESSING_ACID,
+  GARLIC,
+  GREENS,
+  OIL,
+  ONION,
+  SOFT_HERB,
+  TORTILLAS,
+  WARM_SPICES,
+} from './common-slots';
+import { FRY_FILLING } from './common-steps';
+
+export const BREAD_DISHES: readonly DishTemplate[] = [
+  {
+    keyword: 'toast',
+    styles: ['toast'],
+    mealTypes: ['breakfast', 'lunch', 'snack'],
+    minutes: 12,
+    title: '{topping,cheese} on toast',
+    slots: {
+      bread: BREAD,
+      topping: {
+        accepts: ['mushroom', 'asparagus', 'courgette', 'baked bean', 'leek', ...FRESH_TOMATOES, ...LEAFY_GREENS],
+        fallbacks: ['mushroom', 'tomato'],
+      },
+      cheese: { accepts: [...TOPPING_CHEESES, ...SOFT_CHEESES] },
+      garlic: { ...GARLIC, scale: 0.5 },
+      herb: SOFT_HERB,
+      oil: OIL,
+    },
+    steps: [
+      'Heat the {oil} in a frying pan and cook the {topping,garlic} for {topping:minutes} minutes. Season to taste.',
+      'Meanwhile, grill the {bread} for 2 minutes on each side, until golden.',
+      'Pile the {topping} on top[, finish with the {cheese,herb}] and serve hot.',
+    ],
+  },
+  {
+    keyword: 'toast',
+    styles: ['bruschetta', 'toast'],
+    mealTypes: ['snack', 'breakfast', 'lunch'],
+    minutes: 10,
+    title: '{fish,topping,cheese,herb:modifier} toasts',
+    slots: {
+      bread: BREAD,
+      topping: { accepts: ['avocado', ...FRESH_TOMATOES], fallbacks: ['tomato', 'avocado'], maxCount: 2 },
+      fish: { accepts: ['smoked salmon', 'sardine', 'anchovy'] },
+      cheese: { accepts: [...SALAD_CHEESES, ...SOFT_CHEESES], scale: 0.6 },
+      herb: SOFT_HERB,
+      acid: DRESSING_ACID,
+      oil: OIL,
+    },
+    steps: [
+      'Toss the {topping} with the {oil}[, a dash of {acid}] and a pinch of salt.',
+      'Grill the {bread} for 2 minutes on each side, until golden.',
+      'Spoon the {topping} on top[, add the {fish,cheese,herb}] and finish with black pepper.',
+    ],
+  },
+  {
+    keyword: 'melt',
+    styles: ['sandwich'],
+    mealTypes: ['lunch', 'snack'],
+    minutes: 12,
+    title: '{meat,filling,cheese:modifier} melt',
+    slots: {
+      bread: BREAD,
+      cheese: { accepts: [...MELTING_CHEESES, 'feta'], fallbacks: ['cheddar'] },
+      meat: { accepts: ['ham', 'salami', 'cooked chicken', 'tuna', 'tinned tuna'] },
+      filling: { accepts: ['tomato', 'spinach', 'spring onion', 'sun-dried tomato', 'kimchi'], scale: 0.5 },
+      spread: { accepts: ['mustard', 'pesto', 'mayonnaise'], scale: 0.5 },
+      fat: { accepts: ['butter', 'margarine'], fallbacks: ['olive oil'] },
+    },
+    steps: [
+      'Coat one side of the {bread} with the {fat}[ and spread the other with the {spread}].',
+      'Layer the {cheese,meat,filling} between the slices, with the {fat} on the outside, and season.',
+      'Fry over a medium heat for 3 minutes on each side, pressing down, until crisp and hot in the middle.',
+    ],
+  },
+  {
+    keyword: 'wraps',
+    styles: ['wrap'],
+    mealTypes: ['lunch', 'dinner'],
+    minutes: 15,
+    title: '{protein,vegetables,leaves:modifier} wraps',
+    slots: {
+      tortillas: TORTILLAS,
+      protein: {
+        accepts: [...WOK_PROTEINS, 'lamb', 'halloumi', ...CANNED_PULSES],
+        fallbacks: ['chickpea'],
+        scale: 0.8,
+      },
+      vegetables: {
+        accepts: ['avocado', ...FRESH_TOMATOES, 'bell pepper', 'cucumber', 'cabbage'],
+        maxCount: 2,
+        scale: 0.6,
+      },
+      leaves: { accepts: SALAD_LEAVES, scale: 0.4 },
+      sauce: {
+        accepts: ['hummus', ...YOGHURTS, 'mayonnaise', 'salsa', 'soured cream'],
+        fallbacks: ['yoghurt', 'hummus', 'salsa'],
+      },
+      spices: WARM_SPICES,
+      oil: OIL,
+    },
+    steps: [
+      'Season the {protein}[, toss with the {spices}] and fry in the {oil} for {protein:minutes} minutes, until golden and cooked through.',
+      'Warm the {tortillas} in a dry pan for 30 seconds on each side, then spread with the {sauce}.',
+      'Fill with the {protein,vegetables,leaves}, fold up tightly and cut in half.',
+    ],
+  },
+  {
+    keyword: 'quesadilla',
+    styles: ['quesadilla', 'breakfast wrap'],
+    mealTypes: ['snack', 'lunch', 'breakfast'],
+    minutes: 15,
+    title: '{meat,vegetables,greens,cheese:modifier} quesadillas',
+    slots: {
+      tortillas: TORTILLAS,
+      cheese: { accepts: ['cheese', 'mozzarella', 'feta'], fallbacks: ['cheddar'] },
+      meat: { ...CURED_MEAT, scale: 0.6 },
+      vegetables: { accepts: ['bell pepper', 'mushroom', 'sweetcorn', 'courgette', 'tomato'], scale: 0.6 },
+      greens: GREENS,
+      onion: ONION,
+      dip: { accepts: ['salsa', 'soured cream', 'hot sauce'] },
+      oil: OIL,
+    },
+    steps: [
+      FRY_FILLING,
+      'Lay out the {tortillas}, cover one half with the {meat,onion,vegetables,greens,cheese}, season and fold over.',
+      'Fry for 2 minutes on each side, until crisp. Cut into triangles[ and serve with the {dip}].',
+    ],
+  },
+];
