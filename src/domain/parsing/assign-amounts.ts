@@ -1,36 +1,48 @@
+import { UNKNOWN_AMOUNT, type Amount } from '@domain/quantities/amount';
 import type { Phrase } from './phrase';
 import { splitNames } from './split-names';
-import { getSpan, type Span } from './tokenize-text';
+import { getSpan } from './tokenize-text';
 
-type AmountPhrase = Extract<Phrase, { type: 'amount' }>;
-
-/** A name with its amount. At least one of the two is not null. */
+/** A name with its amount, both as written. At least one of the two texts is not empty. */
 export interface ItemParts {
-  nameSpan: Span | null;
-  amountPhrase: AmountPhrase | null;
+  nameText: string;
+  amountText: string;
+  amount: Amount;
 }
 
-function isPluralCount(phrase: AmountPhrase | null): boolean {
-  return phrase?.amount.unit === null && (phrase.amount.quantity ?? 0) > 1;
+function getSourceText(line: string, phrases: readonly Phrase[]): string {
+  const { startIndex, endIndex } = getSpan(phrases);
+  return line.slice(startIndex, endIndex);
 }
 
 /** Returns the names and amounts of a clause in order, each as a separate element. */
 function listParts(line: string, phrases: readonly Phrase[], isDelimited: boolean): ItemParts[] {
-  const groups: { amountPhrase: AmountPhrase | null; namePhrases: Phrase[] }[] = [
-    { amountPhrase: null, namePhrases: [] },
-  ];
-  for (const phrase of phrases) {
-    if (phrase.type === 'amount') groups.push({ amountPhrase: phrase, namePhrases: [] });
-    else if (phrase.type === 'filler') groups.push({ amountPhrase: null, namePhrases: [] });
-    else groups.at(-1)?.namePhrases.push(phrase);
+  const parts: ItemParts[] = [];
+  let nameStartIndex = 0;
+
+  function addNames(endIndex: number): void {
+    const { quantity, unit } = parts.at(-1)?.amount ?? UNKNOWN_AMOUNT;
+    const expectsPlural = unit === null && (quantity ?? 0) > 1;
+    for (const name of splitNames(line, phrases.slice(nameStartIndex, endIndex), { isDelimited, expectsPlural })) {
+      parts.push({ nameText: getSourceText(line, name), amountText: '', amount: UNKNOWN_AMOUNT });
+    }
+    nameStartIndex = endIndex + 1;
   }
-  return groups.flatMap(({ amountPhrase, namePhrases }) => [
-    ...(amountPhrase ? [{ nameSpan: null, amountPhrase }] : []),
-    ...splitNames(line, namePhrases, { isDelimited, expectsPlural: isPluralCount(amountPhrase) }).map((name) => ({
-      nameSpan: getSpan(name),
-      amountPhrase: null,
-    })),
-  ]);
+
+  for (const [index, phrase] of phrases.entries()) {
+    if (phrase.type === 'amount' || phrase.type === 'filler') addNames(index);
+    if (phrase.type === 'amount') {
+      parts.push({ nameText: '', amountText: getSourceText(line, [phrase]), amount: phrase.amount });
+    }
+  }
+  addNames(phrases.length);
+  return parts;
+}
+
+/** Returns true for one food, its amount and a remark that names no food: "milk 2 l semi-skimmed". */
+function hasInfixAmount(phrases: readonly Phrase[]): boolean {
+  const types = phrases.map(({ type }) => type).filter((type) => type === 'food' || type === 'amount');
+  return types.length === 2 && types[0] === 'food' && types[1] === 'amount';
 }
 
 /**
@@ -39,15 +51,22 @@ function listParts(line: string, phrases: readonly Phrase[], isDelimited: boolea
  */
 export function assignAmounts(line: string, phrases: readonly Phrase[], isDelimited: boolean): ItemParts[] {
   const parts = listParts(line, phrases, isDelimited);
-  const hasTrailingAmounts = Boolean(parts[0]?.nameSpan && parts.at(-1)?.amountPhrase);
+  const isSingleItem = isDelimited && hasInfixAmount(phrases);
+  const hasTrailingAmounts = isSingleItem || Boolean(parts[0]?.nameText && parts.at(-1)?.amountText);
   const items: ItemParts[] = [];
   for (const part of parts) {
     const lastItem = items.at(-1);
-    const isTrailing = hasTrailingAmounts || part === parts.at(-1) || /^[x×(]/.test(part.amountPhrase?.text ?? '');
-    if (part.nameSpan && lastItem?.nameSpan === null) lastItem.nameSpan = part.nameSpan;
-    else if (part.amountPhrase && isTrailing && lastItem?.amountPhrase === null)
-      lastItem.amountPhrase = part.amountPhrase;
-    else items.push(part);
+    const isTrailing = hasTrailingAmounts || part === parts.at(-1) || /^[x×(]/i.test(part.amountText);
+    if (part.nameText && lastItem && (!lastItem.nameText || isSingleItem)) {
+      lastItem.nameText = `${lastItem.nameText} ${part.nameText}`.trim();
+    } else if (part.nameText || !isTrailing || !lastItem?.nameText) {
+      items.push(part);
+    } else if (lastItem.amountText) {
+      // A second amount stays in the name: "2 tins tomatoes 400g".
+      lastItem.nameText += ` ${part.amountText}`;
+    } else {
+      Object.assign(lastItem, { amountText: part.amountText, amount: part.amount });
+    }
   }
   return items;
 }

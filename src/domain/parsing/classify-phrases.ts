@@ -1,6 +1,7 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
 import { isDescriptor } from '@domain/ingredients/descriptors';
 import { findIngredientMentions } from '@domain/ingredients/find-ingredient-mentions';
+import { isKnownIngredient } from '@domain/ingredients/resolve-ingredient';
 import { isPlural } from './compound-names';
 import { findFillerSpans } from './find-filler-spans';
 import { findFixedNameSpans } from './find-fixed-name-spans';
@@ -13,7 +14,7 @@ type PhraseResult = ReadResult<PhraseClass>;
 const SEPARATORS = [',', ';', '.', '!', '?', '|', '•', '·', '…', '、', '。'];
 /** Separators only between spaces: "milk / bread", but "butter/margarine". */
 const SPACED_SEPARATORS = ['/', '-', '–', '—'];
-const CONJUNCTIONS = ['and', '&', '+', 'plus'];
+const CONJUNCTIONS = ['and', '&', '+', 'plus', 'but'];
 const CONNECTORS = ['of', 'or', 'with', 'without', 'in', 'on', 'for', 'from', 'to'];
 const ABBREVIATIONS = ['st', 'dr', 'mr', 'mrs', 'no', 'approx'];
 const MAX_NOTE_TOKEN_COUNT = 30;
@@ -97,7 +98,7 @@ export function classifyPhrases(line: string): Phrase[] {
   let index = 0;
   for (let token = tokens[index]; token; token = tokens[index]) {
     // "B12" is a name, and "eggs-6" has an amount.
-    const canStartAmount = !token.isAttached || phrases.at(-1)?.type === 'food';
+    const canStartAmount = !token.isAttached || isKnownIngredient(phrases.at(-1)?.text ?? '');
     // An amount can end inside a catalog phrase: "2 cloves" in "2 cloves of garlic".
     const canStartFood = token.lowerCaseText !== 'of' && token.type !== 'symbol';
     const { value, nextIndex } = selectLongest([

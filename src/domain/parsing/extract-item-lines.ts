@@ -21,8 +21,8 @@ const INLINE_LIST_NUMBER_PATTERN = / \d{1,2}[.)] /g;
 
 const EMOJI_PATTERN =
   /[\d#*]\ufe0f?\u20e3|[\u{1f000}-\u{1faff}\u{e0020}-\u{e007f}\u2300-\u23ff\u2600-\u27bf\u2b00-\u2bff]|\ufe0f|\u200d/gu;
-/** Markdown and chat emphasis, and quotation marks. An asterisk between digits is a multiplication sign. */
-const MARKUP_PATTERN = /["“”„«»_`]|(?<!\d ?)\*|\*(?! ?\d)/g;
+/** Code fences, emphasis and quotation marks. An asterisk between digits is a multiplication sign. */
+const MARKUP_PATTERN = /^```\w*$|["“”„«»_`]|(?<!\d ?)\*|\*(?! ?\d)/g;
 
 function hasContent(text: string): boolean {
   return /[\p{L}\p{N}]/u.test(text);
@@ -54,6 +54,6 @@ export function extractItemLines(text: string): ListLine[] {
   return joinColumns(normalizeText(text).split('\n'))
     .map((line, index, lines) => parseLine(line, lines[index - 1] ?? ''))
     .filter((line) => hasContent(line.text))
-    .filter((line, index, lines) => !isHeading(line, lines[index + 1]))
+    .filter((line, index, lines) => !isHeading(line, index, lines))
     .map((line) => ({ ...line, text: removeLabel(line.text) }));
 }

@@ -7,7 +7,7 @@ const LOCATION =
 const FILLERS = [
   // Destinations and sources
   `(?:to|on|onto|in|into|from|at|for) (?:(?:the|my|our|a|this) )?(?:[a-z]+(?:'s)? )?(?:${LOCATION})`,
-  '(?:grocery|groceries|shopping) list|at home|on hand|in stock|(?:for )?(?:today|tonight|tomorrow)',
+  '(?:grocery|groceries|shopping) list|on (?:your|the) way(?: home| back)?|at home|on hand|in stock|(?:for )?(?:today|tonight|tomorrow)',
   // Recipe questions
   '(?:what|which|how)(?: [a-z]+)? (?:can|could|should|shall|do) (?:i|we)|what(?= to )',
   '(?:find|show|give|tell|suggest)(?: me| us)?|(?:for )?(?:dinner|lunch|supper)$|for (?:breakfast|lunch|dinner|supper)',
@@ -15,14 +15,17 @@ const FILLERS = [
   // Statements and requests
   "(?:i|we)(?:'ve|'d|'ll|'m|'re|ve| am| are| would)?(?: like| think)?|there(?:'s|s| is| are)|let's see|let me see",
   "(?:can|could|would|will) (?:you|i|we)|remind me|remember|(?:don'?t|do not) forget|(?:(?:ran|run|running) )?(?:out of|low on)",
-  '(?:to )?(?:have|got|get|add|buy|bought|need|want|put|include|order|grab|pick(?:ed)? up)(?: me| us)?',
-  "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah",
+  "(?<!n't |not )(?:to )?(?:have|got|get|add|buy|bought|need|want|put|include|order|grab|pick(?:ed)? up)(?: me| us)?",
+  "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah|xx+",
   // Adverbs and determiners
   'also|as well(?: as)?|too|then|so|just|only|still|maybe|actually|left|the|my|our|etc',
   'about|around|roughly|approx(?:imately)?|at least|nearly|almost',
   // Amounts without a number
-  'some|any|more|several|(?:a )?few|a little(?: bit)?(?: of)?|to taste|as needed',
+  '(?:more|extra) for [a-z]+|(?:juice|zest)(?: and (?:juice|zest))? (?:of|from)',
+  'some|any|more|several|(?:a )?few|a little(?! gem)(?: bit)?(?: of)?|to taste|as needed',
   '(?:a )?(?:bit|lot|lots|loads|plenty|handful|splash|dash|drizzle|knob) of',
+  // Prices
+  String.raw`[£$€] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?€`,
 ];
 
 const FILLER_SOURCE = FILLERS.join('|').replace(/'/g, "['’]");

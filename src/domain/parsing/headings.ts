@@ -8,7 +8,7 @@ const HEADING_WORDS = new Set([
   'fridge', 'freezer', 'pantry', 'cupboard', 'market', 'produce', 'dairy', 'bakery', 'frozen', 'household', 'other',
   'weekly', 'week', 'weekend', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday',
   'item', 'items', 'name', 'food', 'product', 'quantity', 'qty', 'amount', 'unit', 'units', 'serves', 'servings',
-  'my', 'our', 'the', 'this', 'for',
+  'notes', 'price', 'aisle', 'category', 'my', 'our', 'the', 'this', 'for',
 ]);
 
 /** Food groups that are an item in a plain list and a heading above a bulleted one. */
@@ -27,12 +27,17 @@ function isSingleIngredient(text: string): boolean {
 }
 
 /** A heading needs a line after it, so the only line of a text is never one. */
-export function isHeading(line: ListLine, nextLine: ListLine | undefined): boolean {
+export function isHeading(line: ListLine, index: number, lines: readonly ListLine[]): boolean {
+  const nextLine = lines[index + 1];
   if (!nextLine) return false;
   if (line.text.endsWith(':') || /^#+ /.test(line.text)) return true;
   if (line.hasMarker) return false;
   if (hasOnlyHeadingWords(line.text)) return true;
-  if (!nextLine.hasMarker || line.text.includes(',')) return false;
+  if (line.text.includes(',')) return false;
+  if (!nextLine.hasMarker) {
+    const isSetApart = index === 0 && nextLine.startsParagraph && lines[2]?.startsParagraph === false;
+    return isSetApart && /^\p{Lu}/u.test(line.text) && findIngredientMentions(line.text).length === 0;
+  }
   // A selection often starts after the first bullet, which leaves the first item without a marker.
   return SECTION_PATTERN.test(line.text) || (line.startsParagraph && !isSingleIngredient(line.text));
 }

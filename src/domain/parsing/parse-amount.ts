@@ -1,4 +1,4 @@
-import type { Amount } from '@domain/quantities/amount';
+import { UNKNOWN_AMOUNT, type Amount } from '@domain/quantities/amount';
 import { normalizeText } from './normalize-text';
 import { readAmount } from './read-amount';
 import { skipToken, tokenizeText } from './tokenize-text';
@@ -9,7 +9,7 @@ import { skipToken, tokenizeText } from './tokenize-text';
  */
 export function parseAmount(text: string): Amount | null {
   const tokens = tokenizeText(normalizeText(text));
-  if (tokens.length === 0) return { quantity: null, unit: null };
+  if (tokens.length === 0) return UNKNOWN_AMOUNT;
 
   const amount = readAmount(tokens, 0);
   return amount && skipToken(tokens, amount.nextIndex, ['.']) === tokens.length ? amount.value : null;

@@ -1,5 +1,5 @@
 import { getCanonicalName } from '@domain/ingredients/resolve-ingredient';
-import type { Amount } from '@domain/quantities/amount';
+import { UNKNOWN_AMOUNT, type Amount } from '@domain/quantities/amount';
 import { assignAmounts, type ItemParts } from './assign-amounts';
 import { classifyPhrases } from './classify-phrases';
 import { extractItemLines } from './extract-item-lines';
@@ -15,7 +15,9 @@ export interface ParsedItem extends Amount {
 
 type WrittenItem = Omit<ParsedItem, 'name'>;
 
-const UNKNOWN_AMOUNT: Amount = { quantity: null, unit: null };
+// "clove" is a unit, a spice and a part of a name.
+const CLOVE_SPICE_PATTERN = /(?:whole )?cloves?$/i;
+const GARLIC_CLOVE_PATTERN = /\b(garlic) cloves?\b/i;
 
 /** Returns true if a line is punctuated, or has one numeral for each item ("2 tbsp lime pickle"), unlike a transcript. */
 function isWrittenLine(phrases: readonly Phrase[]): boolean {
@@ -26,38 +28,24 @@ function isWrittenLine(phrases: readonly Phrase[]): boolean {
   return amounts.length === conjunctionCount + 1 && amounts.every(({ text }) => /\p{N}/u.test(text));
 }
 
-/** Adds an amount that has no name of its own to `items`. */
-function addUnnamedAmount(items: WrittenItem[], amountText: string, amount: Amount, followsPlus: boolean): void {
-  const lastItem = items.at(-1);
-  // "clove" is the only unit that is also a food.
-  const spiceName = /(?:whole )?cloves?$/i.exec(amountText)?.[0];
-  if (lastItem && lastItem.quantity !== null && followsPlus) {
-    items.push({ ...lastItem, ...amount });
-  } else if (spiceName && !(lastItem?.quantity === null && /garlic/i.test(lastItem.displayName))) {
-    items.push({ displayName: spiceName, quantity: amount.quantity, unit: null });
-  } else if (lastItem?.quantity === null) {
-    Object.assign(lastItem, amount);
-  } else {
-    items.push({ displayName: amountText, ...UNKNOWN_AMOUNT });
-  }
+function createItem({ nameText, amount }: ItemParts): WrittenItem {
+  const countsCloves = amount.quantity !== null && amount.unit === null && GARLIC_CLOVE_PATTERN.test(nameText);
+  if (!countsCloves) return { displayName: nameText, ...amount };
+  return { displayName: nameText.replace(GARLIC_CLOVE_PATTERN, '$1'), quantity: amount.quantity, unit: 'clove' };
 }
 
-function addItem(
-  items: WrittenItem[],
-  line: string,
-  { nameSpan, amountPhrase }: ItemParts,
-  followsPlus: boolean,
-): void {
-  if (nameSpan) {
-    const displayName = line.slice(nameSpan.startIndex, nameSpan.endIndex);
-    items.push({ displayName, ...(amountPhrase?.amount ?? UNKNOWN_AMOUNT) });
-  } else if (amountPhrase) {
-    addUnnamedAmount(
-      items,
-      line.slice(amountPhrase.startIndex, amountPhrase.endIndex),
-      amountPhrase.amount,
-      followsPlus,
-    );
+/** Adds an amount that has no name of its own to `items`: "flour 200 g + 1 cup", "eggs, 6", "3 cloves". */
+function addUnnamedAmount(items: WrittenItem[], { amountText, amount }: ItemParts, followsPlus: boolean): void {
+  const lastItem = items.at(-1);
+  const spiceName = CLOVE_SPICE_PATTERN.exec(amountText)?.[0];
+  if (lastItem && lastItem.quantity !== null && followsPlus) {
+    items.push({ ...lastItem, ...amount });
+  } else if (lastItem?.quantity === null && (!spiceName || /garlic/i.test(lastItem.displayName))) {
+    Object.assign(lastItem, amount);
+  } else if (spiceName) {
+    items.push({ displayName: spiceName, quantity: amount.quantity, unit: null });
+  } else {
+    items.push({ displayName: amountText, ...UNKNOWN_AMOUNT });
   }
 }
 
@@ -67,7 +55,8 @@ function parseItemLine(line: string, isListEntry: boolean): WrittenItem[] {
   const items: WrittenItem[] = [];
   for (const clause of splitClauses(phrases)) {
     for (const parts of assignAmounts(line, clause.phrases, isDelimited)) {
-      addItem(items, line, parts, clause.delimiter?.text === '+');
+      if (parts.nameText) items.push(createItem(parts));
+      else addUnnamedAmount(items, parts, clause.delimiter?.text === '+');
     }
   }
   return items;

@@ -29,10 +29,12 @@ function readParenthesizedAmount(tokens: readonly Token[], index: number): Phras
     : null;
 }
 
-/** The article counts as 1, except in "a 1 kg bag" and "vitamin a". */
+/** The article counts as 1, except in "vitamin a", "A1 sauce" and "a 1 kg bag". */
 function readArticleAmount(tokens: readonly Token[], index: number): PhraseResult | null {
+  const nextToken = tokens[index + 1];
+  if (!nextToken || nextToken.type === 'symbol' || nextToken.isAttached) return null;
   if (readExplicitAmount(tokens, index + 1)) return { value: { type: 'filler' }, nextIndex: index + 1 };
-  return (tokens[index + 1]?.type ?? 'symbol') === 'symbol' ? null : readExplicitAmount(tokens, index);
+  return readExplicitAmount(tokens, index);
 }
 
 /** Reads a singular unit without a number as one of that unit: "bag of rice", "pinch salt". */
@@ -42,8 +44,8 @@ function readImplicitAmount(tokens: readonly Token[], index: number): PhraseResu
 
   const { value, nextIndex } = unitResult;
   const unitText = getTokenText(tokens, nextIndex - 1);
-  const isAmount =
-    UNAMBIGUOUS_UNITS.includes(unitText) || (getTokenText(tokens, nextIndex) === 'of' && !unitText.endsWith('s'));
+  const precedesOf = value.unit !== null && getTokenText(tokens, nextIndex) === 'of' && !unitText.endsWith('s');
+  const isAmount = precedesOf || UNAMBIGUOUS_UNITS.includes(unitText);
   return isAmount
     ? { value: { type: 'amount', amount: { quantity: value.factor, unit: value.unit } }, nextIndex }
     : null;

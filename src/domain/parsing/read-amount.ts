@@ -14,6 +14,8 @@ const CONTAINER_UNITS: Amount['unit'][] = ['can', 'jar', 'bottle', 'pack', 'bag'
 const ATTRIBUTE_UNITS = ['%', 'percent', 'per', 'inch', 'inches', 'cm', 'mm', 'ply'];
 /** From this number on, the singular "pack" states a count: "12 pack eggs" is 12 eggs. */
 const MIN_PACK_SIZE = 4;
+/** No kitchen weighs to a milligram, so "1.500 g" is 1500 g. */
+const THOUSANDS_POINT_PATTERN = /^[1-9]\.\d\d0$/;
 
 function createResult(quantity: number, unit: Amount['unit'], nextIndex: number): AmountResult {
   return { value: { quantity, unit }, nextIndex };
@@ -29,7 +31,10 @@ function readSimpleAmount(tokens: readonly Token[], index: number): AmountResult
   const isPackSize = getTokenText(tokens, number.nextIndex) === 'pack' && number.value >= MIN_PACK_SIZE;
   if (isPackSize) return createResult(number.value, null, unitResult.nextIndex);
 
-  const { unit, factor } = unitResult.value;
+  const { unit } = unitResult.value;
+  const hasThousandsPoint =
+    (unit === 'g' || unit === 'ml') && THOUSANDS_POINT_PATTERN.test(getTokenText(tokens, index));
+  const factor = unitResult.value.factor * (hasThousandsPoint ? 1000 : 1);
   return createResult(factor === 1 ? number.value : removeResidue(number.value * factor), unit, unitResult.nextIndex);
 }
 
@@ -50,8 +55,12 @@ function readMultipack(tokens: readonly Token[], count: AmountResult): AmountRes
   const size = readSize(tokens, sizeIndex);
   const container = readUnit(tokens, size ? skipToken(tokens, size.nextIndex, ['.']) : sizeIndex);
   if (container) return createResult(quantity * container.value.factor, container.value.unit, container.nextIndex);
-  if (size) return createResult(removeResidue(quantity * size.value.quantity), size.value.unit, size.nextIndex);
-  return createResult(quantity, null, sizeIndex);
+  if (!size) return createResult(quantity, null, sizeIndex);
+
+  // A count needs a noun after its size ("2 250 g steaks"), so the space in "flour 1 250 g" separates thousands.
+  const isDigitGroup = /^\d{3}$/.test(getTokenText(tokens, count.nextIndex)) && tokens[size.nextIndex]?.type !== 'word';
+  const total = isDigitGroup ? quantity * 1000 + size.value.quantity : quantity * size.value.quantity;
+  return createResult(removeResidue(total), size.value.unit, size.nextIndex);
 }
 
 /** Continues "a cup" with "and a half", unless the fraction starts the next item: "a cup and half an onion". */

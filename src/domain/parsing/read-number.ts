@@ -3,7 +3,6 @@ import { readNumberWords } from './read-number-words';
 import { getTokenText, skipToken, type ReadResult, type Token } from './tokenize-text';
 
 export const ARTICLES = ['a', 'an'];
-const AND_WORDS = ['and', '&'];
 const RANGE_SEPARATORS = ['-', '–', '—', '~', 'to', 'or'];
 
 const DENOMINATOR_BY_WORD = new Map(
@@ -24,12 +23,15 @@ const DENOMINATOR_BY_WORD = new Map(
 const MAX_NUMERAL_LENGTH = 24;
 /** A comma or space before exactly three digits separates thousands, unless the integer part is 0. */
 const THOUSANDS_PATTERN = /^[1-9]\d*(?:[, ]\d{3})+(?:\.\d+)?$/;
-const FLOUR_GRADE_PATTERN = /^00+$/;
+/** Numerals that describe a food: "00 flour", "80/20 mince". */
+const GRADE_PATTERN = /^(?:00+|[5-9]\d\/\d+)$/;
+/** Words that make a fraction part of a name: "half and half", "half fat milk", "quarter pounder". */
+const NAME_AFTER_FRACTION_PATTERN = /^(?:(?:and|&|n) half$|fat |pounders? )/;
 
 function readNumeral(tokens: readonly Token[], index: number): ReadResult<number> | null {
   const token = tokens[index];
   if (token?.type !== 'numeral' || token.text.length > MAX_NUMERAL_LENGTH) return null;
-  if (FLOUR_GRADE_PATTERN.test(token.text)) return null;
+  if (GRADE_PATTERN.test(token.text)) return null;
 
   const numeral = THOUSANDS_PATTERN.test(token.text) ? token.text.replace(/[, ]/g, '') : token.text;
   const [parsed] = parseIngredient(numeral, { decimalSeparator: numeral.includes(',') ? ',' : '.', round: false });
@@ -52,15 +54,14 @@ function readFraction(tokens: readonly Token[], index: number): ReadResult<numbe
   const numerator = cardinal?.value ?? 1;
   // Without agreement in number the word belongs to a name: "chicken quarters", "2 half baguettes".
   if (!denominator || word.endsWith('s') !== numerator > 1) return null;
-  // "half and half" is a cream.
-  if (getTokenText(tokens, wordIndex + 2) === 'half' && AND_WORDS.includes(getTokenText(tokens, wordIndex + 1)))
-    return null;
+  const followingText = `${getTokenText(tokens, wordIndex + 1)} ${getTokenText(tokens, wordIndex + 2)}`;
+  if (NAME_AFTER_FRACTION_PATTERN.test(followingText)) return null;
   return { value: numerator / denominator, nextIndex: wordIndex + 1 };
 }
 
 /** Reads "and a half", which follows a number ("one and a half") or a unit ("an hour and a half"). */
 export function readAddedFraction(tokens: readonly Token[], index: number): ReadResult<number> | null {
-  return AND_WORDS.includes(getTokenText(tokens, index)) ? readFraction(tokens, index + 1) : null;
+  return ['and', '&'].includes(getTokenText(tokens, index)) ? readFraction(tokens, index + 1) : null;
 }
 
 function readMixedNumber(tokens: readonly Token[], index: number): ReadResult<number> | null {

@@ -1,3 +1,4 @@
+import { isDescriptor } from '@domain/ingredients/descriptors';
 import type { Phrase } from './phrase';
 
 /** The phrases between two delimiters. */
@@ -18,9 +19,11 @@ function splitAtDelimiters(phrases: readonly Phrase[]): Clause[] {
 
 /** Returns true for a clause that describes a food without naming one: "finely chopped", "2 red". */
 function isDescription({ phrases }: Clause): boolean {
+  // Only a participle introduces nouns and numbers that are not an item: "cut into 2 cm cubes".
+  const isInstruction = /(?:ed|^cut|^torn)$/.test(phrases[0]?.text ?? '');
   return (
     phrases.some(({ type }) => type === 'descriptor') &&
-    !phrases.some(({ type }) => type === 'food' || type === 'unknown')
+    phrases.every(({ type, text }) => type !== 'food' && (type !== 'unknown' || (isInstruction && isDescriptor(text))))
   );
 }
 

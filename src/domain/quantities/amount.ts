@@ -23,3 +23,5 @@ export interface Amount {
 export interface KnownAmount extends Amount {
   quantity: number;
 }
+
+export const UNKNOWN_AMOUNT: Readonly<Amount> = { quantity: null, unit: null };
