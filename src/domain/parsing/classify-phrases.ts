@@ -98,7 +98,8 @@ export function classifyPhrases(line: string): Phrase[] {
   let index = 0;
   for (let token = tokens[index]; token; token = tokens[index]) {
     // "B12" is a name, and "eggs-6" has an amount.
-    const canStartAmount = !token.isAttached || isKnownIngredient(phrases.at(-1)?.text ?? '');
+    const canStartAmount =
+      !token.isAttached || (token.type === 'numeral' && isKnownIngredient(phrases.at(-1)?.text ?? ''));
     // An amount can end inside a catalog phrase: "2 cloves" in "2 cloves of garlic".
     const canStartFood = token.lowerCaseText !== 'of' && token.type !== 'symbol';
     const { value, nextIndex } = selectLongest([

@@ -72,8 +72,11 @@ function readTrailingFraction(tokens: readonly Token[], first: AmountResult): Am
 
 /** Adds an amount in a smaller unit of the same system: "1 lb 4 oz", "1 cup plus 2 tbsp". */
 function readSubunit(tokens: readonly Token[], first: AmountResult): ReadResult<Amount> | null {
-  const second = readSimpleAmount(tokens, skipToken(tokens, first.nextIndex, ['plus']));
+  const second = readSimpleAmount(tokens, skipToken(tokens, first.nextIndex, ['plus', '+']));
   if (!second || isMetricUnit(first.value.unit) !== isMetricUnit(second.value.unit)) return null;
+  // After a name, "+" separates the amounts of two items: "milk 1 cup + 2 tbsp".
+  if (getTokenText(tokens, first.nextIndex) === '+' && tokens[second.nextIndex]?.type !== 'word') return null;
+
   const unitRatio = convertQuantity(1, first.value.unit, second.value.unit);
   const sum = unitRatio !== null && unitRatio > 1 ? addAmounts(first.value, second.value) : null;
   return sum && { value: sum, nextIndex: second.nextIndex };
@@ -88,7 +91,7 @@ function readMultiplier(tokens: readonly Token[], first: AmountResult): AmountRe
 
 /** Skips an equivalent ("1 cup (240 ml)", "200 g / 7 oz"), an upper bound ("1 kg - 2 kg") or a container ("1 kg bag"). */
 function skipRestatement(tokens: readonly Token[], first: AmountResult): number {
-  const sizeIndex = skipToken(tokens, skipRangeSeparator(tokens, first.nextIndex), ['/']);
+  const sizeIndex = skipRangeSeparator(tokens, skipToken(tokens, first.nextIndex, ['/']));
   const isDelimited = sizeIndex > first.nextIndex || getTokenText(tokens, sizeIndex) === '(';
   const nextIndex = (isDelimited ? readSize(tokens, sizeIndex)?.nextIndex : null) ?? first.nextIndex;
   const container = isConvertibleUnit(first.value.unit) ? readUnit(tokens, nextIndex) : null;

@@ -1,4 +1,5 @@
 import { parseIngredient } from 'parse-ingredient';
+import { memoizeByKey } from '@domain/ingredients/memoize';
 import { readNumberWords } from './read-number-words';
 import { getTokenText, skipToken, type ReadResult, type Token } from './tokenize-text';
 
@@ -28,15 +29,18 @@ const GRADE_PATTERN = /^(?:00+|[5-9]\d\/\d+)$/;
 /** Words that make a fraction part of a name: "half and half", "half fat milk", "quarter pounder". */
 const NAME_AFTER_FRACTION_PATTERN = /^(?:(?:and|&|n) half$|fat |pounders? )/;
 
+// Memoised because parseIngredient compiles its regular expressions on every call.
+const parseNumeral = memoizeByKey((text): number | null => {
+  if (text.length > MAX_NUMERAL_LENGTH || GRADE_PATTERN.test(text)) return null;
+  const numeral = THOUSANDS_PATTERN.test(text) ? text.replace(/[, ]/g, '') : text;
+  const [parsed] = parseIngredient(numeral, { decimalSeparator: numeral.includes(',') ? ',' : '.', round: false });
+  return parsed?.description === '' ? parsed.quantity : null;
+});
+
 function readNumeral(tokens: readonly Token[], index: number): ReadResult<number> | null {
   const token = tokens[index];
-  if (token?.type !== 'numeral' || token.text.length > MAX_NUMERAL_LENGTH) return null;
-  if (GRADE_PATTERN.test(token.text)) return null;
-
-  const numeral = THOUSANDS_PATTERN.test(token.text) ? token.text.replace(/[, ]/g, '') : token.text;
-  const [parsed] = parseIngredient(numeral, { decimalSeparator: numeral.includes(',') ? ',' : '.', round: false });
-  if (!parsed || parsed.quantity === null || parsed.description !== '') return null;
-  return { value: parsed.quantity, nextIndex: index + 1 };
+  const value = token?.type === 'numeral' ? parseNumeral(token.text) : null;
+  return value === null ? null : { value, nextIndex: index + 1 };
 }
 
 function readCardinal(tokens: readonly Token[], index: number): ReadResult<number> | null {

@@ -22,7 +22,7 @@ function isDescription({ phrases }: Clause): boolean {
   // Only a participle introduces nouns and numbers that are not an item: "cut into 2 cm cubes".
   const isInstruction = /(?:ed|^cut|^torn)$/.test(phrases[0]?.text ?? '');
   return (
-    phrases.some(({ type }) => type === 'descriptor') &&
+    phrases.some(({ type }) => type === 'descriptor' || type === 'note') &&
     phrases.every(({ type, text }) => type !== 'food' && (type !== 'unknown' || (isInstruction && isDescriptor(text))))
   );
 }

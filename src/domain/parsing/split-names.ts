@@ -27,10 +27,14 @@ function findBoundaries(line: string, phrases: readonly Phrase[], isDelimited: b
   let nameEnd: Phrase | null = null;
   let pendingBoundary: Boundary | null = null;
   for (const [index, phrase] of phrases.entries()) {
+    const isHyphenated = line[phrase.startIndex - 1] === '-';
     if (phrase.type === 'connector') {
       nameEnd = null;
       pendingBoundary = null;
-    } else if (nameEnd && !pendingBoundary && (line[phrase.startIndex - 1] === '-' || continuesName(nameEnd, phrase))) {
+    } else if (isHyphenated && !pendingBoundary) {
+      // In "honey-roasted ham" the first food only describes the second.
+      nameEnd = phrase.type === 'food' ? phrase : null;
+    } else if (nameEnd && !pendingBoundary && continuesName(nameEnd, phrase)) {
       nameEnd = phrase;
     } else {
       if (nameEnd) pendingBoundary ??= { index, followsPlural: isPlural(nameEnd.text) };

@@ -44,6 +44,7 @@ describe('parseIngredientList', () => {
     ['a 12 pack of eggs, 2 packs of butter', 'eggs=12 | butter=2 pack'],
     ['2 medium-sized heads of lettuce', 'lettuce=2 head'],
     ['zest and juice of 2 limes', 'limes=2'],
+    ['1 cup + 2 tbsp sugar', 'sugar=1.125 cup'],
     ['2x milk, 3eggs', 'milk=2 | eggs=3'],
     ['2 cloves garlic, 3 cloves, 4 garlic cloves', 'garlic=2 clove | cloves=3 | garlic=4 clove'],
   ])('reads the leading amounts of "%s"', (text, expectedSummary) => {
@@ -101,6 +102,8 @@ describe('parseIngredientList', () => {
     'red and green peppers',
     'onion, peeled and chopped',
     'milk (oat, not soy)',
+    'onion, roughly chopped',
+    'garlic-infused olive oil',
     'can opener',
     'toilet paper',
     'jalapeño',
