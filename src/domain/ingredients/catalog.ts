@@ -25,6 +25,7 @@ function buildIngredient({ entry, family }: CatalogRecord): Ingredient {
     category: family.category,
     emoji: entry.emoji ?? parent?.emoji ?? family.emoji,
     defaultLocation: entry.location ?? parent?.defaultLocation ?? family.location,
+    isCountable: entry.isCountable ?? parent?.isCountable ?? family.isCountable,
     lineage: [entry.name, ...(parent?.lineage ?? [])],
     componentNames: new Set([entry.name, ...sources.flatMap((source) => [...source.componentNames])]),
     providedNames: [...(entry.provides ?? []), ...(parent?.providedNames ?? [])],

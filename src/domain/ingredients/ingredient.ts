@@ -42,13 +42,16 @@ export interface CatalogEntry {
   provides?: readonly string[];
   emoji?: string;
   location?: StorageLocation;
+  /** True if a list names the food in the plural: peas, but spinach. */
+  isCountable?: boolean;
 }
 
-/** One data file. `emoji` and `location` apply to entries that neither state nor inherit their own. */
+/** One data file. `emoji`, `location` and `isCountable` apply to entries that neither state nor inherit their own. */
 export interface CatalogFamily {
   category: IngredientCategory;
   emoji: string;
   location: StorageLocation;
+  isCountable: boolean;
   entries: readonly CatalogEntry[];
 }
 
@@ -58,6 +61,7 @@ export interface Ingredient {
   category: IngredientCategory;
   emoji: string;
   defaultLocation: StorageLocation;
+  isCountable: boolean;
   /** Its own name, then its parent's, its grandparent's and so on. */
   lineage: readonly string[];
   /** `lineage`, and the lineage of every direct or indirect sub-ingredient. */
