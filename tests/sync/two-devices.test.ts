@@ -1,3 +1,9 @@
+/**
+ * Selects the React Native build of the SDK, which listens over WebChannel as a phone does. The emulator intermittently
+ * corrupts the Node build's gRPC stream: https://github.com/firebase/firebase-tools/issues/8654
+ *
+ * @jest-environment-options {"customExportConditions": ["react-native"]}
+ */
 import { expect, it, jest } from '@jest/globals';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getProfile } from '@application/profile/get-profile';
@@ -143,4 +149,12 @@ it('reports the profile as loaded on a second device only once all of it has arr
   expect(getProfile(secondDevice.getSession()).diet).toBe('vegan');
   expect(isOnboardingCompleted(secondDevice.getState().records.profile)).toBe(true);
   expect(pushRecord).not.toHaveBeenCalled();
+});
+
+it('delivers 20 items that were added at once', async () => {
+  const items = Array.from({ length: 20 }, () => createPantryItem());
+
+  const [firstDevice, secondDevice] = await launchPairWithPantry(items);
+
+  expect(new Set(secondDevice.getState().records.pantry)).toEqual(new Set(firstDevice.getState().records.pantry));
 });

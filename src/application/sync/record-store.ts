@@ -32,10 +32,19 @@ function hasSameElements(first: readonly unknown[], second: readonly unknown[]):
   return first.length === second.length && first.every((element, index) => element === second[index]);
 }
 
-export function createRecordStore({ userId, clock, storage, storedValues }: RecordStoreOptions): ReplicatedRecordStore {
-  const replicas = mapCollections((collection) =>
-    createCollectionReplica({ path: { userId, collection }, storage, storedValues, onChange: publishChange }),
+// A separate scope, so that the store's closures do not retain storedValues, a second copy of every record.
+function createReplicas(
+  { userId, storage, storedValues }: RecordStoreOptions,
+  onChange: (collection: CollectionName) => void,
+): Record<CollectionName, CollectionReplica> {
+  return mapCollections((collection) =>
+    createCollectionReplica({ path: { userId, collection }, storage, storedValues, onChange }),
   );
+}
+
+export function createRecordStore(options: RecordStoreOptions): ReplicatedRecordStore {
+  const { userId, clock } = options;
+  const replicas = createReplicas(options, publishChange);
   const replicaListeners = new Set<() => void>();
   const pendingCounts = mapCollections((collection) => replicas[collection].countPendingRecords());
   // The cast holds because each replica contains only records that its collection's schema has parsed.

@@ -22,7 +22,7 @@ export interface UserStorage {
 
 const envelopeSchema = z.object({ formatVersion: z.number(), value: z.unknown().optional() });
 
-export function getUserKeyPrefix(userId: string): string {
+function getUserKeyPrefix(userId: string): string {
   return `sprigpot/users/${userId}/`;
 }
 
