@@ -11,6 +11,7 @@ import type { HandlerDependencies } from './callable/handler-dependencies';
 import { parseRequestData, requireUserId } from './callable/read-request';
 import { generateRecipes } from './generation/generate-recipes';
 import type { Models } from './model/create-openai-compatible-models';
+import { createQuotaStore } from './quota/quota-store';
 import { recognizeImages } from './recognition/recognize-images';
 
 // maxInstances × concurrency bounds the simultaneous calls, and with them the rate of model spending.
@@ -34,9 +35,11 @@ export interface Functions {
 }
 
 export function createFunctions({ app, modelSecrets: secrets = [], ...options }: FunctionsOptions): Functions {
+  const firestore = getFirestore(app);
   const dependencies: HandlerDependencies = {
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore,
+    quotaStore: createQuotaStore(firestore),
     deadlineMs: MODEL_DEADLINE_MS,
     getTime: Date.now,
     writeLog: write,

@@ -2,10 +2,12 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { LogEntry } from 'firebase-functions/logger';
 import type { Models } from '../model/create-openai-compatible-models';
+import type { QuotaStore } from '../quota/quota-store';
 
 export interface HandlerDependencies extends Models {
   auth: Auth;
   firestore: Firestore;
+  quotaStore: QuotaStore;
   /** The time from the start of a handler until its model calls are aborted. */
   deadlineMs: number;
   /** Returns epoch milliseconds. */

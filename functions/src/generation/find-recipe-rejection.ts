@@ -1,6 +1,4 @@
 import { findRecipeConflicts } from '@domain/exclusions/find-recipe-conflicts';
-import { satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
-import { isStaple } from '@domain/ingredients/staples';
 import type { RecipeMatch } from '@domain/recipes/match-recipe';
 import type { RecipeContent } from '@domain/recipes/recipe';
 import { getTitleKey } from '@domain/recipes/title-key';
@@ -38,20 +36,19 @@ function checkMissingCount({ match, request }: CheckInput): Rejection | null {
   };
 }
 
-function usesPantryItem({ content, match }: RecipeCandidate, name: string): boolean {
-  // usedItems never contains a staple.
-  return isStaple(name)
-    ? content.ingredients.some((ingredient) => satisfiesIngredient(name, ingredient.name))
-    : match.usedItems.some((item) => item.name === name);
-}
-
-function checkRequiredItems(input: CheckInput): Rejection | null {
-  const { requiredNames } = input.request;
-  const omittedNames = requiredNames.filter((name) => !usesPantryItem(input, name));
+function checkRequiredItems({ match, request: { requiredNames }, isLastAttempt }: CheckInput): Rejection | null {
+  // match.usedItems would omit a starred staple.
+  const usedNames = match.ingredients.flatMap(({ pantryItems }) => pantryItems.map((item) => item.name));
+  const omittedNames = requiredNames.filter((name) => !usedNames.includes(name));
   if (omittedNames.length === 0) return null;
   // No retry follows the last attempt, so rejecting it would also remove the starred items that it does use.
-  if (input.isLastAttempt && omittedNames.length < requiredNames.length) return null;
+  if (isLastAttempt && omittedNames.length < requiredNames.length) return null;
   return { code: 'required_item_omitted', message: `The ingredients must include ${JSON.stringify(omittedNames)}.` };
+}
+
+function checkUsedCount({ match }: CheckInput): Rejection | null {
+  if (match.usedCount > 0) return null;
+  return { code: 'no_pantry_item', message: 'The ingredients must include pantry items, under their exact names.' };
 }
 
 function checkFilters({ content, request }: CheckInput): Rejection | null {
@@ -72,7 +69,7 @@ function checkTitle({ content, request }: CheckInput): Rejection | null {
   return { code: 'repeated_title', message: `${JSON.stringify(content.title)} is a repeat. Choose a different dish.` };
 }
 
-const CHECKS = [checkExclusions, checkMissingCount, checkRequiredItems, checkFilters, checkTitle];
+const CHECKS = [checkExclusions, checkMissingCount, checkRequiredItems, checkUsedCount, checkFilters, checkTitle];
 
 /** Returns the code of the first failed check with the messages of all, so that one retry can correct them together. */
 export function findRecipeRejection(input: CheckInput): Rejection | null {

@@ -8,12 +8,11 @@ import { createLogEntry } from '../callable/create-log-entry';
 import type { HandlerDependencies } from '../callable/handler-dependencies';
 import { createDeadline } from '../model/deadline';
 import { formatCallCodes, hasEndpointFailed } from '../model/model-call';
-import { refundQuota, reserveQuota } from '../quota/quota';
 import { generateRecipeSet } from './generate-recipe-set';
 import { isUsableFood } from './list-usable-items';
 
 export async function generateRecipes(
-  { firestore, recipeModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
+  { quotaStore, recipeModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
   userId: string,
   request: GenerateRecipesRequest,
 ): Promise<GenerateRecipesResponse> {
@@ -23,7 +22,7 @@ export async function generateRecipes(
     const message = 'Every item of pantry is a staple, is not food or conflicts with profile';
     throw createCallableError({ code: 'no_usable_items' }, message);
   }
-  const reservation = await reserveQuota(firestore, { userId, kind: 'generation', time: startTime });
+  const reservation = await quotaStore.reserveQuota({ userId, kind: 'generation', time: startTime });
 
   // The count restarts each day; the checksum keeps the first sets of different days from being alike.
   const rotationIndex = reservation.previousCount + crc32(request.recentTitles.join());
@@ -35,7 +34,7 @@ export async function generateRecipes(
 
   if (recipes.length === 0) {
     const code = hasEndpointFailed(calls) ? 'model_unavailable' : 'no_valid_recipes';
-    if (code === 'model_unavailable') await refundQuota(reservation);
+    if (code === 'model_unavailable') await quotaStore.refundQuota(reservation);
     throw createCallableError({ code }, `No valid recipe in ${calls.length} model calls: ${formatCallCodes(calls)}`);
   }
   return {

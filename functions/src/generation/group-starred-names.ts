@@ -1,30 +1,34 @@
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { MAX_RECIPE_INGREDIENT_COUNT, RECIPE_SET_SIZE } from '@domain/limits';
-import { getFlavour } from './get-flavour';
+import type { Diet } from '@domain/profile/profile';
+import { getFlavour, type Flavour } from './get-flavour';
 import { distributeValues } from './round-robin';
 
 /** The number of ingredients that one set can hold. */
 export const MAX_REQUIRED_NAME_COUNT = RECIPE_SET_SIZE * MAX_RECIPE_INGREDIENT_COUNT;
 
-function getMaxGroupSize(groups: readonly string[][]): number {
-  return Math.max(...groups.map((group) => group.length));
+/** Foods with different keys should not be required in one dish. A kosher dish cannot have both meat and dairy. */
+function getPartitionKey(name: string, diet: Diet): Flavour | 'meat' {
+  return diet === 'kosher' && resolveIngredient(name)?.traits.has('meat') ? 'meat' : getFlavour(name);
 }
 
-/** Returns each way to divide a set's recipes between the two flavours. */
-function listSeparatedGroupings(names: readonly string[]): string[][][] {
-  const { savoury, sweet } = Object.groupBy(names, getFlavour);
-  if (!savoury || !sweet) return [];
-  return Array.from({ length: RECIPE_SET_SIZE - 1 }, (_, index) => index + 1).map((sweetGroupCount) => [
-    ...distributeValues(savoury, RECIPE_SET_SIZE - sweetGroupCount),
-    ...distributeValues(sweet, sweetGroupCount),
-  ]);
+/** Gives each partition one recipe, and each further recipe to the partition whose groups are then the largest. */
+function splitPartitions(partitions: readonly string[][]): string[][] {
+  const allocations = partitions.map((names) => ({ names, groupCount: 1 }));
+  for (let totalCount = partitions.length; totalCount < RECIPE_SET_SIZE; totalCount += 1) {
+    const [largest] = allocations.toSorted(
+      (first, second) => second.names.length / second.groupCount - first.names.length / first.groupCount,
+    );
+    if (largest) largest.groupCount += 1;
+  }
+  return allocations.flatMap(({ names, groupCount }) => distributeValues(names, groupCount));
 }
 
 /**
  * Divides the first MAX_REQUIRED_NAME_COUNT of `starredNames` into at most RECIPE_SET_SIZE non-empty groups, one per
- * recipe and as small as possible. Sweet and savoury foods share a group only when they do not fit separately.
+ * recipe and as small as possible. Different partitions share a group only when they do not fit separately.
  */
-export function groupStarredNames(starredNames: readonly string[]): string[][] {
+export function groupStarredNames(starredNames: readonly string[], diet: Diet): string[][] {
   // Adjacent names go to different groups, so ordering by category keeps two meats or two pastas apart.
   const namesByCategory = Map.groupBy(
     starredNames.slice(0, MAX_REQUIRED_NAME_COUNT),
@@ -32,8 +36,7 @@ export function groupStarredNames(starredNames: readonly string[]): string[][] {
   );
   const names = [...namesByCategory.values()].flat();
 
-  const [separatedGroups] = listSeparatedGroupings(names)
-    .filter((groups) => getMaxGroupSize(groups) <= MAX_RECIPE_INGREDIENT_COUNT)
-    .sort((first, second) => getMaxGroupSize(first) - getMaxGroupSize(second));
-  return (separatedGroups ?? distributeValues(names, RECIPE_SET_SIZE)).filter((group) => group.length > 0);
+  const groups = splitPartitions([...Map.groupBy(names, (name) => getPartitionKey(name, diet)).values()]);
+  const isTooLarge = groups.some((group) => group.length > MAX_RECIPE_INGREDIENT_COUNT);
+  return isTooLarge ? distributeValues(names, RECIPE_SET_SIZE) : groups.filter((group) => group.length > 0);
 }

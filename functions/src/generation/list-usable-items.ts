@@ -1,6 +1,5 @@
 import type { GenerateRecipesRequest, RequestPantryItem } from '@domain/api/generate-recipes';
 import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
-import { isNonFood } from '@domain/ingredients/resolve-ingredient';
 import { getMatchName, listSatisfiedNames } from '@domain/ingredients/satisfies-ingredient';
 import { isInSeason } from '@domain/ingredients/seasons';
 import type { Restrictions } from '@domain/profile/profile';
@@ -19,7 +18,7 @@ export function hasPriority(item: UsableItem): boolean {
 }
 
 export function isUsableFood(name: string, restrictions: Restrictions): boolean {
-  return !isNonFood(name) && findIngredientConflicts(name, restrictions).length === 0;
+  return findIngredientConflicts(name, restrictions).length === 0;
 }
 
 function comparePriority(first: UsableItem, second: UsableItem): number {

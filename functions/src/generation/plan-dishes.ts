@@ -1,4 +1,6 @@
+import type { GenerateRecipesRequest } from '@domain/api/generate-recipes';
 import { RECIPE_SET_SIZE } from '@domain/limits';
+import type { Diet } from '@domain/profile/profile';
 import type { MealType } from '@domain/recipes/recipe';
 import { DISH_STYLES } from './dish-styles';
 import { getFlavour, type Flavour } from './get-flavour';
@@ -25,8 +27,9 @@ export interface DishPlan {
 }
 
 /** Returns the required names of each recipe: savoury groups first, then empty groups, then sweet groups. */
-function assignStarredNames(items: readonly UsableItem[]): string[][] {
-  const groups = groupStarredNames(items.filter((item) => item.starred).map((item) => item.name));
+function assignStarredNames(items: readonly UsableItem[], diet: Diet): string[][] {
+  const starredNames = items.filter((item) => item.starred).map((item) => item.name);
+  const groups = groupStarredNames(starredNames, diet);
   const { savoury = [], sweet = [] } = Object.groupBy(groups, (names) => selectFlavour(names, 'savoury'));
   const emptyGroups = Array.from({ length: RECIPE_SET_SIZE - groups.length }, () => []);
   return [...savoury, ...emptyGroups, ...sweet];
@@ -40,20 +43,21 @@ function selectFlavour(names: readonly string[], defaultFlavour: Flavour): Flavo
 
 export function planDishes(
   items: readonly UsableItem[],
-  requiredMealType: MealType | null,
+  { profile, filters }: GenerateRecipesRequest,
   rotationIndex: number,
 ): DishPlan[] {
   const pantryNames = items.map((item) => item.name);
   const mealTypes = getCyclicElement(MEAL_TYPE_SEQUENCES, rotationIndex);
   const plans: DishPlan[] = [];
 
-  for (const [index, requiredNames] of assignStarredNames(items).entries()) {
-    const defaultMealType = requiredMealType ?? getCyclicElement(mealTypes, index);
+  for (const [index, requiredNames] of assignStarredNames(items, profile.diet).entries()) {
+    const defaultMealType = filters.mealType ?? getCyclicElement(mealTypes, index);
     const canBeSweet = SWEET_MEAL_TYPES.includes(defaultMealType);
+    // Alternating by index gives an unfiltered set one sweet and one savoury light meal.
     const defaultFlavour = canBeSweet && index % 2 === 1 ? 'sweet' : 'savoury';
     const flavour = selectFlavour(requiredNames.length > 0 ? requiredNames : pantryNames, defaultFlavour);
 
-    const needsSweetMealType = flavour === 'sweet' && !canBeSweet && requiredMealType === null;
+    const needsSweetMealType = flavour === 'sweet' && !canBeSweet && filters.mealType === null;
     const mealType = needsSweetMealType ? getCyclicElement(SWEET_MEAL_TYPES, index) : defaultMealType;
 
     const similarPlanCount = plans.filter((plan) => plan.flavour === flavour && plan.mealType === mealType).length;

@@ -58,7 +58,7 @@ export function planRecipeRequests(request: GenerateRecipesRequest, rotationInde
   const { profile, filters } = request;
   const items = listUsableItems(request);
   const priorityNames = listPriorityNames(items, request);
-  const plans = planDishes(items, filters.mealType, rotationIndex);
+  const plans = planDishes(items, request, rotationIndex);
 
   return plans.map((plan, index) => {
     const suggestedNames = selectSuggestedNames(priorityNames, plan, plans);

@@ -6,7 +6,6 @@ import { createLogEntry } from '../callable/create-log-entry';
 import type { HandlerDependencies } from '../callable/handler-dependencies';
 import { createDeadline } from '../model/deadline';
 import { formatCallCodes, hasEndpointFailed } from '../model/model-call';
-import { refundQuota, reserveQuota } from '../quota/quota';
 import { detectIngredients } from './detect-ingredients';
 import { validateImages } from './validate-images';
 
@@ -19,7 +18,7 @@ interface RecognitionJob {
 }
 
 export async function recognizeImages(
-  { firestore, visionModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
+  { firestore, quotaStore, visionModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
   userId: string,
   { images }: RecognizeImagesRequest,
 ): Promise<Detection[]> {
@@ -35,7 +34,7 @@ export async function recognizeImages(
     error: null,
   };
   const jobReference = getUserReference(firestore, userId).collection('recognitionJobs').doc(job.id);
-  const reservation = await reserveQuota(firestore, {
+  const reservation = await quotaStore.reserveQuota({
     userId,
     kind: 'recognition',
     time: startTime,
@@ -48,7 +47,7 @@ export async function recognizeImages(
 
   if (detections === null) {
     const code = hasEndpointFailed(calls) ? 'model_unavailable' : 'image_unreadable';
-    if (code === 'model_unavailable') await refundQuota(reservation);
+    if (code === 'model_unavailable') await quotaStore.refundQuota(reservation);
     await updateExistingDocument(jobReference, { status: 'failed', error: code });
     throw createCallableError({ code }, `An image has no valid model reply: ${formatCallCodes(calls)}`);
   }

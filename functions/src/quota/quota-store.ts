@@ -3,6 +3,7 @@ import { FieldValue, type DocumentReference, type Firestore, type Transaction } 
 import { DAILY_GENERATION_LIMIT, DAILY_RECOGNITION_LIMIT } from '@domain/limits';
 import { getDeletionMarkerReference, getUserReference, updateExistingDocument } from '../account/account-documents';
 import { createCallableError } from '../callable/create-callable-error';
+import { createKeyedQueue } from './keyed-queue';
 
 const QUOTAS = {
   generation: { fieldName: 'generationCount', limit: DAILY_GENERATION_LIMIT, errorCode: 'generation_quota_exceeded' },
@@ -29,8 +30,14 @@ interface QuotaReservation {
   previousCount: number;
 }
 
-/** Counts one use against the daily limit. Rejects with an HttpsError at the limit, or when the account is deleted. */
-export function reserveQuota(firestore: Firestore, request: QuotaRequest): Promise<QuotaReservation> {
+export interface QuotaStore {
+  /** Counts one use against the daily limit. Rejects with an HttpsError at the limit or for a deleted account. */
+  reserveQuota(request: QuotaRequest): Promise<QuotaReservation>;
+  /** Credits the day of the reservation, also after midnight. */
+  refundQuota(reservation: QuotaReservation): Promise<void>;
+}
+
+function runReservationTransaction(firestore: Firestore, request: QuotaRequest): Promise<QuotaReservation> {
   const { fieldName, limit, errorCode } = QUOTAS[request.kind];
   const utcDate = new Date(request.time).toISOString().slice(0, 'YYYY-MM-DD'.length);
   const usageReference = getUserReference(firestore, request.userId).collection('usage').doc(utcDate);
@@ -53,7 +60,13 @@ export function reserveQuota(firestore: Firestore, request: QuotaRequest): Promi
   });
 }
 
-/** Credits the day of the reservation, also after midnight. */
-export function refundQuota({ usageReference, fieldName }: QuotaReservation): Promise<void> {
-  return updateExistingDocument(usageReference, { [fieldName]: FieldValue.increment(-1) });
+export function createQuotaStore(firestore: Firestore): QuotaStore {
+  // Concurrent transactions on one document abort each other and can exhaust their retries. The queue removes that
+  // contention within an instance; the transaction enforces the limit across instances.
+  const queue = createKeyedQueue();
+  return {
+    reserveQuota: (request) => queue.enqueueTask(request.userId, () => runReservationTransaction(firestore, request)),
+    refundQuota: ({ usageReference, fieldName }) =>
+      updateExistingDocument(usageReference, { [fieldName]: FieldValue.increment(-1) }),
+  };
 }
