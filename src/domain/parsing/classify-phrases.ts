@@ -1,10 +1,10 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
 import { isDescriptor } from '@domain/ingredients/descriptors';
-import { findIngredientMentions } from '@domain/ingredients/find-ingredient-mentions';
 import { isKnownIngredient } from '@domain/ingredients/resolve-ingredient';
 import { isPlural } from './compound-names';
 import { findFillerSpans } from './find-filler-spans';
 import { findFixedNameSpans } from './find-fixed-name-spans';
+import { findFoodSpans } from './find-food-spans';
 import type { Phrase, PhraseClass } from './phrase';
 import { readAmountPhrase } from './read-amount-phrase';
 import { getSpan, getTokenText, tokenizeText, type ReadResult, type Span, type Token } from './tokenize-text';
@@ -91,7 +91,7 @@ function selectLongest(candidates: (PhraseResult | null | undefined)[]): PhraseR
 export function classifyPhrases(line: string): Phrase[] {
   const tokens = tokenizeText(line);
   const fillers = indexSpans(tokens, findFillerSpans(line), () => ({ type: 'filler' }));
-  const foods = indexSpans(tokens, findIngredientMentions(line), ({ ingredient }) => ({ type: 'food', ingredient }));
+  const foods = indexSpans(tokens, findFoodSpans(line), ({ ingredient }) => ({ type: 'food', ingredient }));
   const fixedNames = indexSpans(tokens, findFixedNameSpans(line), () => ({ type: 'food', ingredient: null }));
   const phrases: Phrase[] = [];
 

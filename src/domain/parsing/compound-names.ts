@@ -8,16 +8,17 @@ const GENERAL_HEAD_NOUNS = new Set([
   'leaf', 'sprig', 'stalk', 'stem', 'root', 'bulb', 'floret', 'shoot', 'top', 'tip', 'spear', 'pod', 'seed', 'kernel',
   'flower', 'blossom', 'head', 'heart', 'peel', 'rind', 'zest', 'skin', 'shell', 'pulp', 'yolk', 'thread',
   'breast', 'thigh', 'leg', 'wing', 'rib', 'loin', 'shank', 'shoulder', 'chop', 'fillet', 'filet', 'cutlet', 'bone',
-  'fat', 'meat', 'slice', 'wedge', 'half', 'quarter', 'chunk', 'cube', 'piece', 'strip', 'stick', 'ring', 'flake',
+  'fat', 'slice', 'wedge', 'half', 'quarter', 'chunk', 'cube', 'piece', 'strip', 'stick', 'ring', 'flake',
   'crumb', 'ball', 'bar', 'sheet', 'wrapper', 'bag', 'powder', 'paste', 'puree', 'purée', 'extract', 'essence',
-  'concentrate', 'seasoning', 'mix', 'blend', 'sauce', 'dressing', 'spread', 'stock', 'broth', 'syrup', 'liqueur',
+  'concentrate', 'seasoning', 'mix', 'blend', 'sauce', 'dressing', 'spread', 'syrup', 'liqueur',
 ]);
 
 // prettier-ignore
 const DISHES = [
-  'soup', 'stew', 'curry', 'pie', 'pizza', 'quiche', 'risotto', 'lasagne', 'ravioli', 'burger', 'sandwich', 'dumpling',
+  'stock', 'broth', 'soup', 'stew', 'curry', 'pie', 'pizza', 'quiche', 'risotto', 'lasagne', 'ravioli', 'burger',
+  'sandwich', 'dumpling',
 ];
-const MEAT_PRODUCTS = [...DISHES, 'steak', 'sausage', 'mince', 'meatball', 'liver', 'gravy', 'pate', 'pâté'];
+const MEAT_PRODUCTS = [...DISHES, 'meat', 'steak', 'sausage', 'mince', 'meatball', 'liver', 'gravy', 'pate', 'pâté'];
 const DESSERTS = ['cake', 'pie', 'tart', 'muffin', 'cookie', 'cheesecake', 'mousse', 'pudding', 'ice cream', 'sorbet'];
 // prettier-ignore
 const FRUIT_PRODUCTS = [
@@ -29,12 +30,12 @@ const FRUIT_PRODUCTS = [
 const HEAD_NOUNS_BY_CATEGORY: Partial<Record<IngredientCategory, string[]>> = {
   vegetable: [...DISHES, 'juice', 'chutney', 'dip'],
   mushroom: DISHES,
-  pulse: DISHES,
+  pulse: [...DISHES, 'salad'],
   cheese: DISHES,
   meat: MEAT_PRODUCTS,
   poultry: MEAT_PRODUCTS,
   fish: [...DISHES, 'steak'],
-  shellfish: DISHES,
+  shellfish: [...DISHES, 'meat'],
   fruit: FRUIT_PRODUCTS,
   sweet: DESSERTS,
   nut: [...DESSERTS, 'oil', 'flour', 'butter', 'milk'],
@@ -54,9 +55,12 @@ export function continuesName(phrase: Phrase, nextPhrase: Phrase): boolean {
   if (nextPhrase.type === 'note') return true;
   if (GENERAL_HEAD_NOUNS.has(headNoun)) return nextPhrase.type !== 'food' || !isPlural(phrase.text);
   if (phrase.type !== 'food' || !phrase.ingredient || isPlural(phrase.text)) return false;
+  // "peanut butter butter"
+  if (phrase.text.endsWith(headNoun)) return false;
 
-  const { category, lineage } = phrase.ingredient;
-  // "cheddar cheese", "penne pasta"
-  const isAncestor = nextPhrase.type === 'food' && lineage.indexOf(nextPhrase.ingredient?.name ?? '') > 0;
+  const { name, category, lineage } = phrase.ingredient;
+  // "cheddar cheese", "gala apples"
+  const ancestorName = nextPhrase.type === 'food' ? nextPhrase.ingredient?.name : undefined;
+  const isAncestor = lineage.slice(1).includes(ancestorName ?? '') || name.endsWith(` ${headNoun}`);
   return isAncestor || (HEAD_NOUNS_BY_CATEGORY[category]?.includes(headNoun) ?? false);
 }

@@ -14,6 +14,8 @@ const FIXED_NAMES = [
   '(?:five|seven|[57])[ -]?(?:spice|up)',
   '(?:thousand|1000) island',
   'half and half',
+  // The catalog has "juice" only as a descriptor of another food.
+  'juices?',
   'mac(?:aroni)? and cheese',
   `(?:${FLAVOUR_PAIRS.join('|')}) ${FLAVOURED_PRODUCT}`,
 ];
@@ -21,7 +23,7 @@ const FIXED_NAMES = [
 const FIXED_NAME_SOURCE = FIXED_NAMES.join('|').replace(/ and /g, " (?:and|&|'?n'?) ");
 const FIXED_NAME_PATTERN = new RegExp(String.raw`\b(?:${FIXED_NAME_SOURCE})\b`, 'gi');
 
-/** Finds names that would otherwise be read as an amount or as two items: "7 up", "leek and potato soup". */
+/** Finds names that would otherwise be read as an amount, a descriptor or two items: "7 up", "leek and potato soup". */
 export function findFixedNameSpans(line: string): Span[] {
   return findPatternSpans(line, FIXED_NAME_PATTERN);
 }

@@ -38,6 +38,9 @@ const UNIT_MODIFIERS = [
   'fresh', 'heaped', 'heaping', 'level', 'rounded', 'scant', 'generous', 'good', 'more',
 ];
 
+/** Names whose first word is a unit. */
+const UNIT_NAME_PATTERN = /^(?:(?:pound|cup) cake|tin foil|bottle gourd|(?:can|tin|bottle) opener)s?$/;
+
 function listSpellings(name: string): string[] {
   const libraryUnit = unitsOfMeasure[name];
   const librarySpellings = libraryUnit ? [libraryUnit.short, ...(libraryUnit.alternates ?? [])] : [];
@@ -62,7 +65,9 @@ const UNIT_BY_SPELLING = createUnitIndex();
 function readUnitName(tokens: readonly Token[], index: number): ReadResult<UnitDefinition> | null {
   const firstWord = getTokenText(tokens, index);
   const secondIndex = skipToken(tokens, index + 1, ['.']);
-  const twoWordUnit = UNIT_BY_SPELLING.get(`${firstWord} ${getTokenText(tokens, secondIndex)}`);
+  const twoWords = `${firstWord} ${getTokenText(tokens, secondIndex)}`;
+  if (UNIT_NAME_PATTERN.test(twoWords)) return null;
+  const twoWordUnit = UNIT_BY_SPELLING.get(twoWords);
   if (twoWordUnit) return { value: twoWordUnit, nextIndex: secondIndex + 1 };
 
   // Case distinguishes "T", a tablespoon, from "t", a teaspoon.

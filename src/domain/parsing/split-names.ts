@@ -4,7 +4,7 @@ import type { Phrase } from './phrase';
 interface SplitContext {
   /** True if the user has marked where items end, so that two adjacent foods are one compound: "lemon chicken". */
   isDelimited: boolean;
-  /** True after a count above 1, whose name ends at a plural: "six | plum tomatoes". */
+  /** True after a count above 1, whose name ends at a plural: "6 lemon ricotta pancakes". */
   expectsPlural: boolean;
 }
 
@@ -48,12 +48,9 @@ function findBoundaries(line: string, phrases: readonly Phrase[], isDelimited: b
   return pendingBoundary && endsWithUnknownName ? [...boundaries, pendingBoundary] : boundaries;
 }
 
-function selectBoundaries(boundaries: Boundary[], endsWithPlural: boolean, context: SplitContext): Boundary[] {
-  const [firstBoundary, secondBoundary] = boundaries;
-  if (!firstBoundary || firstBoundary.followsPlural) return boundaries;
-  const isSecondNamePlural = secondBoundary?.followsPlural ?? endsWithPlural;
-  const isCompound = (context.isDelimited && !secondBoundary) || (context.expectsPlural && isSecondNamePlural);
-  return isCompound ? boundaries.slice(1) : boundaries;
+function isCompound(phrases: readonly Phrase[], boundaries: Boundary[], context: SplitContext): boolean {
+  if (!context.isDelimited || boundaries.some(({ followsPlural }) => followsPlural)) return false;
+  return boundaries.length === 1 || (context.expectsPlural && isPlural(phrases.at(-1)?.text ?? ''));
 }
 
 function trimConnectors(phrases: readonly Phrase[]): Phrase[] {
@@ -63,9 +60,8 @@ function trimConnectors(phrases: readonly Phrase[]): Phrase[] {
 
 /** Splits `phrases`, which hold no amount, filler or delimiter, into names: "eggs | spinach | feta". */
 export function splitNames(line: string, phrases: readonly Phrase[], context: SplitContext): Phrase[][] {
-  const candidates = findBoundaries(line, phrases, context.isDelimited);
-  const boundaries = selectBoundaries(candidates, isPlural(phrases.at(-1)?.text ?? ''), context);
-  const startIndexes = [0, ...boundaries.map(({ index }) => index)];
+  const boundaries = findBoundaries(line, phrases, context.isDelimited);
+  const startIndexes = isCompound(phrases, boundaries, context) ? [0] : [0, ...boundaries.map(({ index }) => index)];
   return startIndexes
     .map((startIndex, nameIndex) => trimConnectors(phrases.slice(startIndex, startIndexes[nameIndex + 1])))
     .filter((name) => name.length > 0);

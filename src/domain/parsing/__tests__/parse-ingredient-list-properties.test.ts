@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { EVERYDAY_FOOD_NAMES } from '@domain/ingredients/data/everyday-foods';
 import { MAX_INGREDIENT_TEXT_LENGTH, MAX_QUANTITY } from '@domain/limits';
 import { UNIT_SYSTEMS } from '@domain/profile/profile';
 import { UNITS } from '@domain/quantities/amount';
@@ -54,6 +55,12 @@ describe('parseIngredientList', () => {
       expect(() => parseIngredientList(''.padEnd(MAX_INGREDIENT_TEXT_LENGTH, text))).not.toThrow();
     },
   );
+
+  it('reads the name of each everyday food as one item', () => {
+    const names = [...EVERYDAY_FOOD_NAMES];
+
+    expect(names.flatMap(parseIngredientList).map(({ displayName }) => displayName)).toEqual(names);
+  });
 
   it('returns the items that were formatted as "amount name, amount name"', () => {
     const property = fc.property(itemsArbitrary, (items) => {

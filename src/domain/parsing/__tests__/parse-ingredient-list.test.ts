@@ -45,6 +45,7 @@ describe('parseIngredientList', () => {
     ['2 medium-sized heads of lettuce', 'lettuce=2 head'],
     ['zest and juice of 2 limes', 'limes=2'],
     ['1 cup + 2 tbsp sugar', 'sugar=1.125 cup'],
+    ['a pound cake, a pound of cake', 'pound cake=1 | cake=1 lb'],
     ['2x milk, 3eggs', 'milk=2 | eggs=3'],
     ['2 cloves garlic, 3 cloves, 4 garlic cloves', 'garlic=2 clove | cloves=3 | garlic=4 clove'],
   ])('reads the leading amounts of "%s"', (text, expectedSummary) => {
@@ -69,13 +70,17 @@ describe('parseIngredientList', () => {
   it.each([
     ['i have two eggs spinach feta and one and a half onions', 'eggs=2 | spinach | feta | onions=1.5'],
     ['I’ve got 2 eggs spinach feta', 'eggs=2 | spinach | feta'],
-    ['milk bread', 'milk | bread'],
+    ['eggs milk bread', 'eggs | milk | bread'],
+    ['chicken eggs juice milk sugar', 'chicken | eggs | juice | milk | sugar'],
+    ['eggs noodles oats milk eggs white wine', 'eggs | noodles | oats | milk | eggs | white wine'],
+    ['brussels sprouts cos lettuce peanut butter butter', 'brussels sprouts | cos lettuce | peanut butter | butter'],
+    ['egg noodles oat milk goats cheese', 'egg noodles | oat milk | goats cheese'],
     ['peanut butter olive oil large red onions', 'peanut butter | olive oil | large red onions'],
     ['cheddar cheese mint leaves fig jam milk jam', 'cheddar cheese | mint leaves | fig jam | milk | jam'],
     ['um there is some rice and uh about three carrots left in the fridge', 'rice | carrots=3'],
     ['can you add a can of chickpeas to my shopping list please', 'chickpeas=1 can'],
     ['two hundred and fifty grams of butter half a litre of milk', 'butter=250 g | milk=0.5 l'],
-    ['six damson tomatoes two cloves of garlic', 'damson tomatoes=6 | garlic=2 clove'],
+    ['two salmon potatoes two cloves of garlic', 'salmon=2 | potatoes | garlic=2 clove'],
     ['what should we make for dinner with leeks and ham', 'leeks | ham'],
     ['two eggs and half an onion', 'eggs=2 | onion=0.5'],
   ])('splits the transcript "%s"', (text, expectedSummary) => {
@@ -117,6 +122,8 @@ describe('parseIngredientList', () => {
   it.each([
     ['200 g lemon ricotta', 'lemon ricotta=200 g'],
     ['lemon ricotta, rice', 'lemon ricotta | rice'],
+    ['milk bread, rice', 'milk bread | rice'],
+    ['6 lemon ricotta pancakes', 'lemon ricotta pancakes=6'],
     ['lemons ricotta, rice', 'lemons | ricotta | rice'],
     ['lemon ricotta ham, rice', 'lemon | ricotta | ham | rice'],
   ])('joins adjacent foods in the written text "%s" only if they can be a compound', (text, expectedSummary) => {
