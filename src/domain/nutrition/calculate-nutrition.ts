@@ -1,3 +1,4 @@
+import type { Ingredient } from '@domain/ingredients/ingredient';
 import { isKnownIngredient, resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { convertQuantity } from '@domain/quantities/convert-quantity';
 import type { Nutrition, RecipeContent, RecipeIngredient } from '@domain/recipes/recipe';
@@ -11,15 +12,22 @@ const SEASONING_NAMES: ReadonlySet<string> = new Set([
 ]);
 const TO_TASTE_NAMES: ReadonlySet<string> = new Set(['lemon', 'lemon juice', 'lime', 'lime juice']);
 
+/** Includes soy sauce and ketchup; excludes pesto and mayonnaise. */
+const MAX_TO_TASTE_KCAL_PER_100_GRAMS = 150;
 const MAX_MINOR_TEASPOONS_PER_SERVING = 0.5;
 const MAX_MINOR_GRAMS_PER_SERVING = 2.5;
+
+function isAddedToTaste({ name, category }: Ingredient): boolean {
+  const kcal = findUsdaFood(name, null)?.per100Grams.kcal ?? 0;
+  return TO_TASTE_NAMES.has(name) || (category === 'condiment' && kcal <= MAX_TO_TASTE_KCAL_PER_100_GRAMS);
+}
 
 /** False for an ingredient that can be left out of the calculation. */
 function isMainIngredient({ name, qty, unit }: RecipeIngredient, servings: number): boolean {
   const food = isKnownIngredient(name) ? resolveIngredient(name) : null;
   if (unit === 'pinch' || food?.category === 'herb' || food?.category === 'spice') return false;
   if (food?.lineage.some((ancestor) => SEASONING_NAMES.has(ancestor))) return false;
-  if (qty === null) return !food || !(food.category === 'condiment' || TO_TASTE_NAMES.has(food.name));
+  if (qty === null) return !food || !isAddedToTaste(food);
 
   const teaspoons = convertQuantity(qty / servings, unit, 'tsp') ?? Infinity;
   const grams = convertQuantity(qty / servings, unit, 'g') ?? Infinity;

@@ -1,5 +1,6 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
-import type { Ingredient, IngredientCategory } from '@domain/ingredients/ingredient';
+import { isMeatOrSeafood, type Ingredient, type IngredientCategory } from '@domain/ingredients/ingredient';
+import type { QualifiedFood } from '@domain/ingredients/qualify-foods';
 import type { Unit } from '@domain/quantities/amount';
 import type { Nutrition } from '@domain/recipes/recipe';
 import { ANIMAL_FOOD_ROWS } from './data/animal-foods';
@@ -50,13 +51,25 @@ const STATE_TABLES: Record<Exclude<FoodState, 'default' | 'derived'>, StateTable
   },
 };
 
-/** Returns null unless `name` denotes exactly one catalog food: "almond croissant" and "vegan bacon" do not. */
+/** Descriptors after which the plain food's figures would be far off. */
+// prettier-ignore
+const COMPOSITION_DESCRIPTORS: ReadonlySet<string> = new Set([
+  'deep-fried', 'diet', 'fat-free', 'fat-reduced', 'fried', 'half-fat', 'high-protein', 'keto', 'light', 'lite',
+  'low-calorie', 'low-fat', 'low-sugar', 'reduced-fat', 'reduced-sugar', 'skimmed', 'sugar-free',
+]);
+
+/** True for "vegan salami" or "dairy-free brie". */
+function isImitation({ ingredient, clearedTraits }: QualifiedFood): boolean {
+  if (isMeatOrSeafood(ingredient)) return clearedTraits.includes('meat');
+  return (ingredient.category === 'dairy' || ingredient.category === 'cheese') && clearedTraits.includes('milk');
+}
+
+/** Returns null unless `name` denotes one catalog food in its usual composition: "almond croissant" does not. */
 function resolveSingleFood(name: string): Ingredient | null {
-  const { foods, isKnown } = analyzeName(name);
+  const { foods, segments, isKnown } = analyzeName(name);
   const [food, ...otherFoods] = foods;
-  if (!food || !isKnown || otherFoods.length > 0) return null;
-  const isImitation = food.ingredient.traits.has('meat') && !food.traits.includes('meat');
-  return isImitation ? null : food.ingredient;
+  if (!food || !isKnown || otherFoods.length > 0 || isImitation(food)) return null;
+  return segments.some((segment) => COMPOSITION_DESCRIPTORS.has(segment.name)) ? null : food.ingredient;
 }
 
 function findInLineage(rows: RowIndex, ingredient: Ingredient): UsdaFood | null {
