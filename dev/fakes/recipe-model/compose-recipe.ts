@@ -1,13 +1,17 @@
 import { findRecipeConflicts } from '@domain/exclusions/find-recipe-conflicts';
 import { isStaple } from '@domain/ingredients/staples';
-import { calculateNutrition } from '@domain/nutrition/calculate-nutrition';
 import { createMatchContext, matchRecipeToPantry } from '@domain/recipes/match-recipe';
-import { recipeContentSchema, type Nutrition, type RecipeContent } from '@domain/recipes/recipe';
+import { recipeContentSchema, type RecipeContent } from '@domain/recipes/recipe';
 import { getTitleKey } from '@domain/recipes/title-key';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { listDishes } from './list-dishes';
 import { featuresPantry, scoreCandidate, type Candidate } from './score-candidate';
-import { writeRecipe } from './write-recipe';
+import { outlineRecipe, writeRecipe } from './write-recipe';
+
+interface ComposedRecipe {
+  recipe: RecipeContent;
+  hasRequestedStyle: boolean;
+}
 
 function listCandidates(request: RecipeRequest): Candidate[] {
   // Only usedCount and missingCount are read, and they depend on neither stars nor seasons.
@@ -17,46 +21,41 @@ function listCandidates(request: RecipeRequest): Candidate[] {
     1,
   );
   return listDishes(request).map((dish) => {
-    const recipe = writeRecipe(dish, request);
-    return { ...dish, recipe, match: matchRecipeToPantry(recipe.ingredients, matchContext) };
+    const outline = outlineRecipe(dish, request);
+    return { ...dish, outline, match: matchRecipeToPantry(outline.ingredients, matchContext) };
   });
 }
 
-function selectRecipe(request: RecipeRequest): RecipeContent | null {
+function selectBestRecipe(request: RecipeRequest): ComposedRecipe | null {
   const excludedTitleKeys = new Set(request.excludedTitles.map(getTitleKey));
-  const bestCandidate = listCandidates(request)
+  const rankedCandidates = listCandidates(request)
     .filter(
-      (candidate) => candidate.match.missingCount <= request.maxMissingCount && featuresPantry(candidate, request),
+      (candidate) =>
+        candidate.match.missingCount <= request.maxMissingCount &&
+        candidate.outline.minutes <= (request.maxMinutes ?? Infinity) &&
+        !excludedTitleKeys.has(getTitleKey(candidate.outline.title)) &&
+        featuresPantry(candidate, request),
     )
-    .map((candidate) => ({ recipe: candidate.recipe, score: scoreCandidate(candidate, request) }))
-    .sort((first, second) => second.score - first.score)
-    .find(
-      ({ recipe }) =>
-        recipe.minutes <= (request.maxMinutes ?? Infinity) &&
-        !excludedTitleKeys.has(getTitleKey(recipe.title)) &&
-        recipeContentSchema.safeParse(recipe).success &&
-        findRecipeConflicts(recipe, request.restrictions).length === 0,
-    );
-  return bestCandidate?.recipe ?? null;
-}
+    .map((candidate) => ({ ...candidate, score: scoreCandidate(candidate, request) }))
+    .sort((first, second) => second.score - first.score);
 
-/** Sums the ingredients that have USDA figures and ignores the others. */
-function estimateNutrition({ ingredients, servings }: RecipeContent): Nutrition | null {
-  const knownIngredients = ingredients.filter((ingredient) =>
-    calculateNutrition({ ingredients: [ingredient], servings }),
-  );
-  return calculateNutrition({ ingredients: knownIngredients, servings });
+  for (const { template, outline } of rankedCandidates) {
+    const recipe = writeRecipe(template, outline);
+    const isValid =
+      recipeContentSchema.safeParse(recipe).success && findRecipeConflicts(recipe, request.restrictions).length === 0;
+    if (isValid) return { recipe, hasRequestedStyle: template.styles.includes(request.dishStyle) };
+  }
+  return null;
 }
 
 /**
  * Returns the best dish for `request`, or null if no template satisfies it. Before giving up it requires one food
  * only, which serves required foods that exclude each other and a pantry of foods that no template accepts.
  */
-export function composeRecipe(request: RecipeRequest): RecipeContent | null {
+export function composeRecipe(request: RecipeRequest): ComposedRecipe | null {
   const foodNames = [
     ...request.requiredNames,
     ...request.pantry.map(({ name }) => name).filter((name) => !isStaple(name)),
   ];
-  const recipe = selectRecipe(request) ?? selectRecipe({ ...request, requiredNames: foodNames.slice(0, 1) });
-  return recipe && { ...recipe, nutrition: estimateNutrition(recipe) };
+  return selectBestRecipe(request) ?? selectBestRecipe({ ...request, requiredNames: foodNames.slice(0, 1) });
 }

@@ -1,15 +1,27 @@
 import { setImmediate } from 'node:timers/promises';
-import type { RecipeModel } from '@functions/model/recipe-model';
+import type { RecipeContent } from '@domain/recipes/recipe';
+import type { RecipeModel, RecipeRequest } from '@functions/model/recipe-model';
 import { composeRecipe } from './compose-recipe';
+
+/**
+ * The parallel requests of a set differ reliably only in dishStyle. A first attempt that cannot follow its style
+ * therefore replies null, in an event loop turn of its own. Its retry lists every title accepted so far, and can
+ * choose another kind of dish.
+ */
+async function generateContent(request: RecipeRequest): Promise<RecipeContent | null> {
+  const result = composeRecipe(request);
+  if (result && (result.hasRequestedStyle || request.rejectionReason !== null)) return result.recipe;
+  await setImmediate();
+  return null;
+}
 
 /** Returns a stand-in that fills dish templates from the pantry. Equal requests get equal replies. */
 export function createFakeRecipeModel(): RecipeModel {
   return {
-    generateRecipe: async (request) => {
-      // First attempts reply in separate event loop turns and retries reply at once. A retry therefore knows every
-      // title accepted so far and cannot collide again, even if the pantry allows only six dishes.
-      if (request.rejectionReason === null) await setImmediate();
-      return { content: composeRecipe(request), inputTokenCount: 0, outputTokenCount: 0 };
-    },
+    generateRecipe: async (request) => ({
+      content: await generateContent(request),
+      inputTokenCount: 0,
+      outputTokenCount: 0,
+    }),
   };
 }

@@ -29,18 +29,21 @@ export interface Slot {
  * - `{first,second}` lists the foods in those slots as nouns: "mushrooms and peas".
  * - `{first,second:modifier}` lists them as modifiers: "mushroom and pea".
  * - `{first:minutes}` is their longest cooking time.
+ * - `{seasonings}` is a slot of every savoury dish: salt and black pepper, unless excluded.
  * - `[text]` is omitted when a placeholder in it has no food.
  *
  * The text names no food except through a placeholder, because exclusion also scans the title and the steps.
  */
 export interface DishTemplate {
-  /** The word that identifies this kind of dish in a title. */
-  keyword: string;
+  /** Matches the lower-case titles of similar dishes. */
+  kindPattern: RegExp;
   /** The `RecipeRequest.dishStyle` values that select this template. */
   styles: readonly string[];
   /** The most usual first. */
   mealTypes: readonly [MealType, ...MealType[]];
   isSweet?: true;
+  /** The dish is plain enough to be served with almost any food of its flavour. */
+  suitsAccompaniments?: true;
   difficulty?: 'medium';
   minutes: number;
   title: string;

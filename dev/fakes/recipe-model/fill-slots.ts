@@ -1,6 +1,4 @@
 import { findRecipeConflicts } from '@domain/exclusions/find-recipe-conflicts';
-import { isMeatOrSeafood } from '@domain/ingredients/ingredient';
-import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import type { Restrictions } from '@domain/profile/profile';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { describeFood, type Food } from './describe-food';
@@ -12,18 +10,13 @@ export interface Assignment {
   slotName: string | null;
 }
 
-function isAnimalProtein({ name }: Food): boolean {
-  const ingredient = resolveIngredient(name);
-  return ingredient !== null && isMeatOrSeafood(ingredient);
-}
-
 /** True for two varieties of one food, two meats or fish, or seafood with cheese. */
 function isPoorPairing(first: Food, second: Food): boolean {
   const categories = [first.category, second.category];
   return (
     first.key === second.key ||
     (first.name.endsWith('tomato') && second.name.endsWith('tomato')) ||
-    (isAnimalProtein(first) && isAnimalProtein(second)) ||
+    (first.isMeatOrSeafood && second.isMeatOrSeafood) ||
     (categories.includes('cheese') && (categories.includes('fish') || categories.includes('shellfish'))) ||
     categories.every((category) => category === 'cheese')
   );

@@ -1,16 +1,19 @@
-import { plural } from 'pluralize';
-import type { KnownAmount } from '@domain/quantities/amount';
+import type { IngredientCategory } from '@domain/ingredients/ingredient';
+import { getListName } from '@domain/ingredients/list-name';
+import type { Amount } from '@domain/quantities/amount';
 import type { DishTemplate } from './dish-template';
 import type { Assignment } from './fill-slots';
 
 export interface Component extends Assignment {
-  amount: KnownAmount;
+  amount: Amount;
   isRequired: boolean;
 }
 
 const PLACEHOLDER_PATTERN = /\{([\w,]+)(?::(modifier|minutes))?\}/g;
 const OPTIONAL_TEXT_PATTERN = /\[([^\]]*)\]/g;
 const PROPER_NAME_PATTERN = /\b(brussels|chinese|dijon|english|french|greek|italian|thai)\b/g;
+/** Accompaniments that a title does not name. */
+const UNTITLED_CATEGORIES = new Set<IngredientCategory | null>(['baking', 'dairy', 'drink', 'oil']);
 const MAX_TITLE_LIST_LENGTH = 2;
 const MIN_COOKING_MINUTES = 2;
 
@@ -27,9 +30,7 @@ function formatNouns(components: readonly Component[]): string {
   return joinNames(
     components.map(({ food, amount }) => {
       if (food.shortName && (food.category === 'meat' || food.category === 'poultry')) return food.shortName;
-      const isCountable = food.isPlural === true || food.portion[1] === undefined;
-      const isPlural = amount.unit === null ? amount.quantity > 1 : isCountable;
-      return isPlural ? plural(food.name) : food.name;
+      return getListName(food.name, amount);
     }),
   );
 }
@@ -74,7 +75,9 @@ function renderSentences(components: readonly Component[], getSentence: (compone
 
 export function renderTitle(template: DishTemplate, components: readonly Component[]): string {
   const dishName = renderText(template.title, components, MAX_TITLE_LIST_LENGTH);
-  const accompaniment = components.find(({ slotName }) => slotName === null);
+  const accompaniment = components.find(
+    ({ food, slotName }) => slotName === null && !UNTITLED_CATEGORIES.has(food.category),
+  );
   const title =
     accompaniment && !dishName.includes(' with ') ? `${dishName} with ${formatNouns([accompaniment])}` : dishName;
   return capitalizeText(title);

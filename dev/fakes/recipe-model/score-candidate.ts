@@ -1,59 +1,72 @@
-import { plural } from 'pluralize';
+import { getListName } from '@domain/ingredients/list-name';
 import { isStaple } from '@domain/ingredients/staples';
 import { RECIPE_SET_SIZE } from '@domain/limits';
 import type { RecipeMatch } from '@domain/recipes/match-recipe';
-import type { RecipeContent } from '@domain/recipes/recipe';
 import { getFlavour } from '@functions/generation/get-flavour';
 import type { RecipeRequest } from '@functions/model/recipe-model';
+import { GRAINS } from './data/food-groups';
+import type { FoodKey } from './data/foods';
 import type { Food } from './describe-food';
 import { TEMPLATE_SERVINGS } from './dish-template';
 import { hashRequest } from './hash-request';
-import type { Dish } from './write-recipe';
+import type { Dish, RecipeOutline } from './write-recipe';
 
 export interface Candidate extends Dish {
-  recipe: RecipeContent;
+  outline: RecipeOutline;
   match: RecipeMatch;
 }
 
 const WEIGHTS = {
-  requestedStyle: 12,
+  requestedStyle: 10,
   requestedMealType: 4,
   usedFood: 1.5,
   suggestedFood: 1.5,
   randomVariation: 3,
   missingFood: -2,
-  missingTitleFood: -2.5,
+  missingTitleFood: -5,
   singleServing: -3,
   repeatedKind: -7,
+  singleFood: -20,
   mostlyMissing: -10,
   accompaniment: -40,
+  unsuitedToAccompaniment: -20,
   mismatchedAccompaniment: -25,
 };
+
+const BASE_FOOD_KEYS = new Set<FoodKey | null>([...GRAINS, 'pasta', 'noodle', 'potato', 'tinned tomato']);
 
 /** More foods than this earn nothing, so that the longest ingredient list does not always win. */
 const MAX_REWARDED_FOOD_COUNT = 5;
 
-function isInTitle(food: Food, { title }: RecipeContent): boolean {
-  return [food.shortName ?? food.name, plural(food.name)].some((name) => title.toLowerCase().includes(name));
+function isInTitle(food: Food, { title }: RecipeOutline): boolean {
+  return [food.shortName ?? food.name, getListName(food.name, { quantity: null, unit: null })].some((name) =>
+    title.toLowerCase().includes(name),
+  );
+}
+
+/** A cook buys pasta or potatoes to use up spinach, but not chicken. */
+function isMissingTitleFood(food: Food, outline: RecipeOutline): boolean {
+  return food.stock === null && !BASE_FOOD_KEYS.has(food.key) && isInTitle(food, outline);
 }
 
 /** True if the pantry supplies more than a garnish: a food of the title, of an essential slot, or a required one. */
-export function featuresPantry({ template, assignments, recipe }: Candidate, request: RecipeRequest): boolean {
+export function featuresPantry({ template, assignments, outline }: Candidate, request: RecipeRequest): boolean {
   return assignments.some(({ food, slotName }) => {
     if (slotName === null || request.requiredNames.includes(food.name)) return true;
     return (
       food.stock !== null &&
       !isStaple(food.name) &&
-      (isInTitle(food, recipe) || template.slots[slotName]?.fallbacks !== undefined)
+      (isInTitle(food, outline) || template.slots[slotName]?.fallbacks !== undefined)
     );
   });
 }
 
 export function scoreCandidate(
-  { template, assignments, servings, recipe, match }: Candidate,
+  { template, assignments, servings, outline, match }: Candidate,
   request: RecipeRequest,
 ): number {
   const accompaniments = assignments.filter(({ slotName }) => slotName === null);
+  const latestTitles = request.excludedTitles.slice(-RECIPE_SET_SIZE);
   const flavour = template.isSweet ? 'sweet' : 'savoury';
   return (
     WEIGHTS.requestedStyle * Number(template.styles.includes(request.dishStyle)) +
@@ -62,14 +75,14 @@ export function scoreCandidate(
     WEIGHTS.suggestedFood * assignments.filter(({ food }) => request.suggestedNames.includes(food.name)).length +
     WEIGHTS.randomVariation * hashRequest(request, template.title) +
     WEIGHTS.missingFood * match.missingCount +
-    WEIGHTS.missingTitleFood * assignments.filter(({ food }) => food.stock === null && isInTitle(food, recipe)).length +
+    WEIGHTS.missingTitleFood * assignments.filter(({ food }) => isMissingTitleFood(food, outline)).length +
     WEIGHTS.singleServing * Number(servings < TEMPLATE_SERVINGS) +
-    WEIGHTS.repeatedKind *
-      Number(
-        request.excludedTitles.slice(-RECIPE_SET_SIZE).some((title) => title.toLowerCase().includes(template.keyword)),
-      ) +
+    WEIGHTS.repeatedKind * latestTitles.filter((title) => template.kindPattern.test(title.toLowerCase())).length +
+    WEIGHTS.singleFood *
+      Number(assignments.filter(({ food, slotName }) => slotName !== null && !isStaple(food.name)).length === 1) +
     WEIGHTS.mostlyMissing * Number(match.missingCount > match.usedCount) +
     WEIGHTS.accompaniment * accompaniments.length +
+    WEIGHTS.unsuitedToAccompaniment * Number(accompaniments.length > 0 && !template.suitsAccompaniments) +
     WEIGHTS.mismatchedAccompaniment * accompaniments.filter(({ food }) => getFlavour(food.name) !== flavour).length
   );
 }

@@ -1,6 +1,9 @@
-import type { RecipeContent, RecipeIngredient } from '@domain/recipes/recipe';
+import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
+import { calculateNutrition } from '@domain/nutrition/calculate-nutrition';
+import type { Nutrition, RecipeContent } from '@domain/recipes/recipe';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { calculateAmount } from './calculate-amount';
+import { describeFood } from './describe-food';
 import { TEMPLATE_SERVINGS, type DishTemplate } from './dish-template';
 import type { Assignment } from './fill-slots';
 import { renderSteps, renderTitle, type Component } from './render-text';
@@ -12,6 +15,11 @@ export interface Dish {
   template: DishTemplate;
   assignments: readonly Assignment[];
   servings: number;
+}
+
+/** Enough of a recipe to score it. */
+export interface RecipeOutline extends Omit<RecipeContent, 'steps' | 'nutrition'> {
+  components: readonly Component[];
 }
 
 /** Returns the foods with their amounts, in the order of the slots. */
@@ -30,20 +38,22 @@ function listComponents({ template, assignments, servings }: Dish, request: Reci
   });
 }
 
-function listIngredients(template: DishTemplate, components: readonly Component[]): RecipeIngredient[] {
-  const ingredients = components.map(({ food, amount }) => ({
-    name: food.name,
-    qty: amount.quantity,
-    unit: amount.unit,
+function listSeasonings({ template, assignments }: Dish, { restrictions }: RecipeRequest): Component[] {
+  if (template.isSweet) return [];
+  return SEASONING_NAMES.filter(
+    (name) =>
+      findIngredientConflicts(name, restrictions).length === 0 && !assignments.some(({ food }) => food.name === name),
+  ).map((name) => ({
+    food: describeFood(name, null),
+    slotName: 'seasonings',
+    amount: { quantity: null, unit: null },
+    isRequired: false,
   }));
-  if (template.isSweet) return ingredients;
-  const seasoningNames = SEASONING_NAMES.filter((name) => !components.some(({ food }) => food.name === name));
-  return [...ingredients, ...seasoningNames.map((name) => ({ name, qty: null, unit: null }))];
 }
 
-export function writeRecipe(dish: Dish, request: RecipeRequest): RecipeContent {
+export function outlineRecipe(dish: Dish, request: RecipeRequest): RecipeOutline {
   const { template, servings } = dish;
-  const components = listComponents(dish, request);
+  const components = [...listComponents(dish, request), ...listSeasonings(dish, request)];
   const grainMinutes = components.flatMap(({ food }) => (food.category === 'grain' ? (food.minutes ?? []) : []));
   const keepsMealType = template.mealTypes.includes(request.mealType);
   return {
@@ -52,8 +62,20 @@ export function writeRecipe(dish: Dish, request: RecipeRequest): RecipeContent {
     difficulty: template.difficulty ?? 'easy',
     servings,
     mealType: keepsMealType ? request.mealType : template.mealTypes[0],
-    ingredients: listIngredients(template, components),
-    steps: renderSteps(template, components),
-    nutrition: null,
+    ingredients: components.map(({ food, amount }) => ({ name: food.name, qty: amount.quantity, unit: amount.unit })),
+    components,
   };
+}
+
+/** Sums the ingredients that have USDA figures and ignores the others. */
+function estimateNutrition({ ingredients, servings }: RecipeOutline): Nutrition | null {
+  const knownIngredients = ingredients.filter((ingredient) =>
+    calculateNutrition({ ingredients: [ingredient], servings }),
+  );
+  return calculateNutrition({ ingredients: knownIngredients, servings });
+}
+
+export function writeRecipe(template: DishTemplate, outline: RecipeOutline): RecipeContent {
+  const { components, ...fields } = outline;
+  return { ...fields, steps: renderSteps(template, components), nutrition: estimateNutrition(outline) };
 }

@@ -24,7 +24,7 @@ export const NUT_BUTTERS: FoodGroup = ['peanut butter', 'almond butter'];
 export const SYRUPS: FoodGroup = ['honey', 'maple syrup', 'golden syrup'];
 
 export const MEATS: FoodGroup = ['chicken', 'turkey', 'beef', 'pork', 'lamb'];
-export const MINCES: FoodGroup = ['minced beef', 'minced pork', 'minced lamb', 'minced turkey', 'minced chicken'];
+export const MINCES: FoodGroup = ['minced meat', 'minced beef', 'minced pork', 'minced lamb', 'minced turkey', 'minced chicken'];
 export const CURED_MEATS: FoodGroup = ['bacon', 'chorizo', 'ham', 'salami'];
 export const WOK_PROTEINS: FoodGroup = ['chicken', 'cooked chicken', 'turkey', 'beef', 'pork', 'prawn', 'tofu', 'tempeh'];
 export const CANNED_PULSES: FoodGroup = ['chickpea', 'bean'];

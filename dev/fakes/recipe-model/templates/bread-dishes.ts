@@ -15,19 +15,22 @@ import {
   BREAD,
   CURED_MEAT,
   DRESSING_ACID,
+  FLOUR,
   GARLIC,
   GREENS,
   OIL,
   ONION,
+  SAUCE_TOMATOES,
   SOFT_HERB,
   TORTILLAS,
   WARM_SPICES,
+  WATER,
 } from './common-slots';
 import { FRY_FILLING } from './common-steps';
 
 export const BREAD_DISHES: readonly DishTemplate[] = [
   {
-    keyword: 'toast',
+    kindPattern: /toast/,
     styles: ['toast'],
     mealTypes: ['breakfast', 'lunch', 'snack'],
     minutes: 12,
@@ -50,7 +53,7 @@ export const BREAD_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'toast',
+    kindPattern: /toast/,
     styles: ['bruschetta', 'toast'],
     mealTypes: ['snack', 'breakfast', 'lunch'],
     minutes: 10,
@@ -65,13 +68,13 @@ export const BREAD_DISHES: readonly DishTemplate[] = [
       oil: OIL,
     },
     steps: [
-      'Toss the {topping} with the {oil}[, a dash of {acid}] and a pinch of salt.',
+      'Toss the {topping} with the {oil}[ and a dash of {acid}].',
       'Grill the {bread} for 2 minutes on each side, until golden.',
-      'Spoon the {topping} on top[, add the {fish,cheese,herb}] and finish with black pepper.',
+      'Spoon the {topping} on top[, add the {fish,cheese,herb}] and season to taste.',
     ],
   },
   {
-    keyword: 'melt',
+    kindPattern: /melt/,
     styles: ['sandwich'],
     mealTypes: ['lunch', 'snack'],
     minutes: 12,
@@ -91,7 +94,7 @@ export const BREAD_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'wraps',
+    kindPattern: /wraps/,
     styles: ['wrap'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 15,
@@ -123,7 +126,7 @@ export const BREAD_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'quesadilla',
+    kindPattern: /quesadilla/,
     styles: ['quesadilla', 'breakfast wrap'],
     mealTypes: ['snack', 'lunch', 'breakfast'],
     minutes: 15,
@@ -142,6 +145,31 @@ export const BREAD_DISHES: readonly DishTemplate[] = [
       FRY_FILLING,
       'Lay out the {tortillas}, cover one half with the {meat,onion,vegetables,greens,cheese}, season and fold over.',
       'Fry for 2 minutes on each side, until crisp. Cut into triangles[ and serve with the {dip}].',
+    ],
+  },
+  {
+    kindPattern: /pizza/,
+    styles: ['bake'],
+    mealTypes: ['dinner', 'lunch'],
+    difficulty: 'medium',
+    minutes: 75,
+    title: '{meat,vegetables,cheese,tomatoes:modifier} pizza',
+    slots: {
+      flour: { ...FLOUR, portion: [200, 'g'] },
+      yeast: { accepts: ['yeast'], fallbacks: [] },
+      tomatoes: { ...SAUCE_TOMATOES, scale: 0.5 },
+      cheese: { accepts: MELTING_CHEESES, fallbacks: ['mozzarella'], isOmissible: true },
+      meat: { accepts: ['ham', 'salami', 'anchovy'] },
+      vegetables: { accepts: ['mushroom', 'bell pepper', 'courgette', 'olive'], scale: 0.6 },
+      herb: { accepts: ['basil', 'oregano'] },
+      water: { ...WATER, portion: [130, 'ml'] },
+      oil: OIL,
+    },
+    steps: [
+      'Mix the {flour,yeast,water}[ with a pinch of {seasonings}]. Knead for 8 minutes, then cover and leave somewhere warm for 45 minutes.',
+      'Heat the oven to 240°C (475°F). Grease a tray with the {oil} and press the dough out thinly on it.',
+      'Spread with the {tomatoes} and season. [Top with the {cheese,vegetables,meat}.]',
+      'Bake for 12 minutes, until browned at the edges. [Scatter with the {herb}.]',
     ],
   },
 ];

@@ -11,6 +11,7 @@ import type { Slot } from '../dish-template';
 
 export const OIL: Slot = { accepts: [], fallbacks: ['olive oil', 'vegetable oil'] };
 export const NEUTRAL_OIL: Slot = { accepts: [], fallbacks: ['vegetable oil', 'olive oil'] };
+export const BUTTER_OR_OIL: Slot = { ...OIL, accepts: ['butter'] };
 export const WATER: Slot = { accepts: [], fallbacks: ['water'] };
 export const STOCK: Slot = { accepts: ['stock'], fallbacks: ['water'] };
 export const STOCK_CUBE: Slot = { accepts: ['stock cube'] };

@@ -16,7 +16,7 @@ const CREAM: Slot = { accepts: [...YOGHURTS, 'cream', 'crème fraîche', 'mascar
 
 export const DESSERTS: readonly DishTemplate[] = [
   {
-    keyword: 'fruit salad',
+    kindPattern: /fruit salad/,
     styles: ['fruit salad'],
     mealTypes: ['snack', 'breakfast'],
     isSweet: true,
@@ -37,7 +37,7 @@ export const DESSERTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'crumble',
+    kindPattern: /crumble/,
     styles: ['crumble', 'muffins'],
     mealTypes: ['snack'],
     isSweet: true,
@@ -60,7 +60,7 @@ export const DESSERTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'baked',
+    kindPattern: /baked/,
     styles: ['baked fruit'],
     mealTypes: ['snack', 'breakfast'],
     isSweet: true,
@@ -81,7 +81,7 @@ export const DESSERTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'squares',
+    kindPattern: /squares/,
     styles: ['biscuits', 'no-bake bites'],
     mealTypes: ['snack', 'breakfast'],
     isSweet: true,

@@ -1,6 +1,7 @@
 import { TENDER_VEGETABLES } from '../data/food-groups';
-import type { DishTemplate } from '../dish-template';
+import type { DishTemplate, Slot } from '../dish-template';
 import {
+  BUTTER_OR_OIL,
   CHEESE,
   CURED_MEAT,
   EGGS,
@@ -17,52 +18,56 @@ import {
 } from './common-slots';
 import { FRY_FILLING, HEAT_MODERATE_OVEN } from './common-steps';
 
+const EGG_DISH_PATTERN = /frittata|omelette|scrambled|baked egg|egg bites/;
+const SPLASH_OF_MILK: Slot = { accepts: ['milk'], portion: [2, 'tbsp'] };
+
 const FILLING_SLOTS = {
   meat: CURED_MEAT,
   vegetables: { accepts: TENDER_VEGETABLES },
   greens: GREENS,
   onion: ONION,
   herb: SOFT_HERB,
-  oil: OIL,
+  oil: BUTTER_OR_OIL,
 };
 
 export const EGG_DISHES: readonly DishTemplate[] = [
   {
-    keyword: 'frittata',
+    kindPattern: EGG_DISH_PATTERN,
     styles: ['frittata'],
     mealTypes: ['lunch', 'dinner', 'breakfast'],
     minutes: 25,
     title: '{meat,vegetables,greens,cheese,onion:modifier} frittata',
-    slots: { eggs: EGGS, cheese: CHEESE, ...FILLING_SLOTS, greens: GREENS_OR_PEAS },
+    slots: { eggs: EGGS, milk: SPLASH_OF_MILK, cheese: CHEESE, ...FILLING_SLOTS, greens: GREENS_OR_PEAS },
     steps: [
-      'Heat the grill to high. Beat the {eggs} with a pinch of salt and black pepper.',
+      'Heat the grill to high. Beat the {eggs,milk}[ with a pinch of {seasonings}].',
       FRY_FILLING,
       'Pour in the {eggs}[ and scatter over the {cheese}]. Cook over a low heat for 5 minutes, until the edges have set.',
       'Grill for 3 minutes, until puffed and set in the middle. [Scatter with the {herb}.] Slice and serve warm or cold.',
     ],
   },
   {
-    keyword: 'omelette',
+    kindPattern: EGG_DISH_PATTERN,
     styles: ['omelette'],
     mealTypes: ['breakfast', 'lunch'],
     minutes: 15,
     title: '{meat,vegetables,greens,cheese,onion,herb:modifier} omelette',
     slots: { eggs: EGGS, cheese: CHEESE, ...FILLING_SLOTS },
     steps: [
-      'Beat the {eggs}[ and the {herb}] with a pinch of salt and black pepper.',
+      'Beat the {eggs}[ and the {herb}][ with a pinch of {seasonings}].',
       FRY_FILLING,
       'Pour in the {eggs} and cook for 3 minutes, drawing the edges into the middle, until just set.',
       '[Scatter over the {cheese}.] Fold in half, leave in the pan for 1 minute and serve straight away.',
     ],
   },
   {
-    keyword: 'scramble',
+    kindPattern: EGG_DISH_PATTERN,
     styles: ['scramble'],
     mealTypes: ['breakfast', 'lunch'],
     minutes: 10,
     title: 'Scrambled {eggs}[ with {fish,meat,vegetables,greens,cheese,herb}]',
     slots: {
       eggs: EGGS,
+      milk: SPLASH_OF_MILK,
       fish: { accepts: ['smoked salmon'] },
       cheese: CHEESE,
       bread: SIDE_BREAD,
@@ -70,14 +75,14 @@ export const EGG_DISHES: readonly DishTemplate[] = [
       onion: { accepts: ['spring onion'] },
     },
     steps: [
-      'Beat the {eggs} with a pinch of salt and black pepper.',
+      'Beat the {eggs,milk}[ with a pinch of {seasonings}].',
       FRY_FILLING,
       'Turn the heat to low, pour in the {eggs} and stir slowly for 2 minutes, until softly set.',
       'Take off the heat[ and fold in the {fish,cheese,herb}]. Serve at once[ with the {bread}].',
     ],
   },
   {
-    keyword: 'scramble',
+    kindPattern: EGG_DISH_PATTERN,
     styles: ['scramble', 'omelette'],
     mealTypes: ['breakfast', 'lunch'],
     minutes: 15,
@@ -96,7 +101,7 @@ export const EGG_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'shakshuka',
+    kindPattern: /shakshuka/,
     styles: ['skillet'],
     mealTypes: ['dinner', 'lunch', 'breakfast'],
     minutes: 30,
@@ -122,7 +127,7 @@ export const EGG_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'baked egg',
+    kindPattern: EGG_DISH_PATTERN,
     styles: ['breakfast bake'],
     mealTypes: ['breakfast', 'lunch', 'dinner'],
     minutes: 25,
@@ -142,7 +147,7 @@ export const EGG_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'bites',
+    kindPattern: EGG_DISH_PATTERN,
     styles: [],
     mealTypes: ['snack', 'breakfast'],
     minutes: 30,

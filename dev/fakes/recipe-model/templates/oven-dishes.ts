@@ -12,7 +12,7 @@ import { COOK_GRAIN_MEANWHILE, FRY_FILLING, HEAT_OVEN } from './common-steps';
 
 export const OVEN_DISHES: readonly DishTemplate[] = [
   {
-    keyword: 'tray bake',
+    kindPattern: /tray bake/,
     styles: ['tray bake'],
     mealTypes: ['dinner'],
     minutes: 45,
@@ -43,7 +43,7 @@ export const OVEN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'tray bake',
+    kindPattern: /tray bake/,
     styles: ['tray bake'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 40,
@@ -72,7 +72,7 @@ export const OVEN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'oven-baked',
+    kindPattern: /oven-baked/,
     styles: ['tray bake', 'bake'],
     mealTypes: ['dinner'],
     minutes: 40,
@@ -98,7 +98,7 @@ export const OVEN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'gratin',
+    kindPattern: /gratin/,
     styles: ['bake'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 40,
@@ -135,7 +135,7 @@ export const OVEN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'stuffed',
+    kindPattern: /stuffed/,
     styles: ['stuffed vegetables', 'bake'],
     mealTypes: ['dinner', 'lunch'],
     difficulty: 'medium',

@@ -3,6 +3,7 @@ import {
   GRAINS,
   LEAFY_GREENS,
   MEATS,
+  MINCES,
   RICES,
   SIDE_VEGETABLES,
   WOK_PROTEINS,
@@ -13,7 +14,7 @@ import { AROMATICS, CITRUS, EGGS, GARLIC, GREENS, NEUTRAL_OIL, NUTS, OIL, ONION,
 import { COOK_GRAIN, SEAR_PROTEIN } from './common-steps';
 
 const WOK_SLOTS = {
-  protein: { accepts: WOK_PROTEINS },
+  protein: { accepts: [...WOK_PROTEINS, ...MINCES] },
   vegetables: { accepts: WOK_VEGETABLES, fallbacks: ['broccoli', 'bell pepper'], maxCount: 2 },
   greens: { accepts: ['spinach', 'kale', 'bean sprout', 'edamame'] },
   onion: { accepts: ['spring onion', 'onion', 'shallot'] },
@@ -28,14 +29,14 @@ const WOK_SLOTS = {
 
 export const PAN_DISHES: readonly DishTemplate[] = [
   {
-    keyword: 'stir-fry',
+    kindPattern: /stir-fry/,
     styles: ['stir-fry'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 20,
     title: '{protein,vegetables,greens:modifier} stir-fry',
     slots: {
       ...WOK_SLOTS,
-      protein: { accepts: WOK_PROTEINS, fallbacks: ['tofu', 'chicken breast', 'mushroom'] },
+      protein: { accepts: [...WOK_PROTEINS, ...MINCES], fallbacks: ['tofu', 'chicken breast', 'mushroom'] },
       grain: { accepts: RICES },
     },
     steps: [
@@ -46,7 +47,7 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'noodles',
+    kindPattern: /noodles/,
     styles: ['noodles'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 15,
@@ -60,7 +61,7 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'fried',
+    kindPattern: /fried/,
     styles: ['rice dish'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 25,
@@ -85,14 +86,14 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'pan-fried',
+    kindPattern: /pan-fried/,
     styles: ['skillet'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 20,
     title: 'Pan-fried {protein} with {vegetables}',
     slots: {
       protein: {
-        accepts: [...MEATS, 'sausage', 'fish', 'prawn', 'mollusc', 'poultry', 'halloumi', 'tofu', 'tempeh'],
+        accepts: [...MEATS, 'sausage', 'fish', 'prawn', 'scallop', 'squid', 'poultry', 'halloumi', 'tofu', 'tempeh'],
         fallbacks: ['chicken breast', 'halloumi', 'tofu'],
       },
       vegetables: {
@@ -117,7 +118,7 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'hash',
+    kindPattern: /hash/,
     styles: ['hash'],
     mealTypes: ['breakfast', 'lunch', 'dinner'],
     minutes: 30,
@@ -140,7 +141,7 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'sautéed',
+    kindPattern: /sautéed/,
     styles: [],
     mealTypes: ['snack', 'lunch'],
     minutes: 10,
@@ -160,7 +161,7 @@ export const PAN_DISHES: readonly DishTemplate[] = [
     steps: [
       'Heat the {oil} in a large frying pan over a medium-high heat.',
       'Add the {vegetables} and cook for {vegetables:minutes} minutes, tossing often, until tender. [Add the {garlic} for the last minute.]',
-      'Season with salt and black pepper[ and add a squeeze of {citrus}].',
+      'Season to taste[ and add a squeeze of {citrus}].',
       'Tip on to a warm plate[, scatter with the {cheese,nuts}] and serve.',
     ],
   },

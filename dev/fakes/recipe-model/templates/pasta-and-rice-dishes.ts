@@ -22,11 +22,12 @@ import {
   STOCK_CUBE,
 } from './common-slots';
 
+const PASTA_PATTERN = /pasta|spaghetti|penne|fusilli|macaroni|tagliatelle|gnocchi/;
 const PASTA: Slot = { accepts: ['pasta', 'gnocchi'], fallbacks: ['pasta', 'gluten-free pasta'] };
 
 export const PASTA_AND_RICE_DISHES: readonly DishTemplate[] = [
   {
-    keyword: 'sauce',
+    kindPattern: PASTA_PATTERN,
     styles: ['pasta'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 25,
@@ -49,15 +50,16 @@ export const PASTA_AND_RICE_DISHES: readonly DishTemplate[] = [
     steps: [
       'Heat the {oil} in a wide pan. [Fry the {meat,onion,vegetables} for {meat,onion,vegetables:minutes} minutes, until lightly browned.]',
       'Add the {garlic,seasoning,tomatoes}, season and simmer for 12 minutes, until thick.',
-      'Meanwhile, boil the {pasta} in salted water for {pasta:minutes} minutes, then drain.',
+      'Meanwhile, boil the {pasta} in plenty of water for {pasta:minutes} minutes, then drain.',
       '[Stir the {fish,greens,pickles} into the pan and heat through.] Toss with the {pasta} and serve[ topped with the {cheese,herb}].',
     ],
   },
   {
-    keyword: 'pasta',
+    kindPattern: PASTA_PATTERN,
     styles: ['pasta'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 15,
+    suitsAccompaniments: true,
     title: '{meat,vegetables,greens,sauce,cheese,garlic:modifier} {pasta}',
     slots: {
       pasta: PASTA,
@@ -72,14 +74,14 @@ export const PASTA_AND_RICE_DISHES: readonly DishTemplate[] = [
       oil: OIL,
     },
     steps: [
-      'Boil the {pasta} in salted water for {pasta:minutes} minutes. Keep a cupful of the cooking water, then drain.',
+      'Boil the {pasta} in plenty of water for {pasta:minutes} minutes. Keep a cupful of the cooking water, then drain.',
       'Meanwhile, heat the {oil} in a wide pan. [Fry the {meat,vegetables} for {meat,vegetables:minutes} minutes, until cooked through.] [Add the {garlic,greens} and cook for 2 minutes.]',
       'Toss in the {pasta,sauce,cheese} with enough of the cooking water to make it glossy.',
-      'Season with plenty of black pepper[, add a squeeze of {citrus}] and serve[ with the {herb} on top].',
+      'Season well[, add a squeeze of {citrus}] and serve[ with the {herb} on top].',
     ],
   },
   {
-    keyword: 'risotto',
+    kindPattern: /risotto/,
     styles: ['rice dish'],
     mealTypes: ['dinner', 'lunch'],
     difficulty: 'medium',
@@ -103,12 +105,12 @@ export const PASTA_AND_RICE_DISHES: readonly DishTemplate[] = [
     steps: [
       'Fry the {vegetables} in half the {oil} for {vegetables:minutes} minutes, until tender, and set aside. Heat the {stock,cube} in a saucepan.',
       'Soften the {onion,garlic} in the rest of the {oil} for 5 minutes, then stir in the {rice}.',
-      'Add the hot liquid a ladleful at a time, stirring, for 18 minutes, until creamy with a little bite.',
+      'Add the hot liquid a ladleful at a time, stirring, for 18 minutes, until tender with a little bite.',
       'Stir in the {vegetables,cheese,butter,herb}, season, cover and rest for 2 minutes before serving.',
     ],
   },
   {
-    keyword: 'pilaf',
+    kindPattern: /pilaf/,
     styles: ['rice dish'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 30,

@@ -16,16 +16,16 @@ import { CITRUS, DRESSING_ACID, NUTS, OIL, SOFT_HERB, WARM_SPICES } from './comm
 import { COOK_GRAIN } from './common-steps';
 
 const MAKE_DRESSING =
-  'In a large bowl, whisk the {oil,mustard} with [a good dash of {acid} and ]a pinch of salt and black pepper.';
+  'In a large bowl, whisk the {oil,mustard}[ with a good dash of {acid}]. [Season with {seasonings}.]';
 const DRESSING_SLOTS = { acid: DRESSING_ACID, mustard: { accepts: ['mustard'] }, oil: { ...OIL, scale: 2 } } as const;
 
 export const SALADS: readonly DishTemplate[] = [
   {
-    keyword: 'salad',
+    kindPattern: /salad/,
     styles: ['salad'],
     mealTypes: ['lunch', 'snack'],
     minutes: 10,
-    title: '{protein,vegetables,cheese:modifier} salad',
+    title: '{protein,vegetables,cheese,onion,herb:modifier} salad',
     slots: {
       protein: { accepts: [...CANNED_PULSES, 'cooked chicken', 'tuna', 'tinned tuna', 'sardine', 'smoked salmon'] },
       vegetables: {
@@ -47,7 +47,7 @@ export const SALADS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'salad',
+    kindPattern: /salad/,
     styles: ['salad'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 15,
@@ -66,7 +66,7 @@ export const SALADS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'salad',
+    kindPattern: /salad/,
     styles: ['salad'],
     mealTypes: ['lunch'],
     minutes: 15,
@@ -92,7 +92,7 @@ export const SALADS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'salad',
+    kindPattern: /salad/,
     styles: ['salad'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 10,
@@ -111,10 +111,11 @@ export const SALADS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'bowl',
+    kindPattern: /bowl/,
     styles: ['grain bowl'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 25,
+    suitsAccompaniments: true,
     title: '{protein,vegetables,cheese:modifier} {grain:modifier} bowl',
     slots: {
       grain: { accepts: GRAINS, fallbacks: ['couscous', 'quinoa'] },

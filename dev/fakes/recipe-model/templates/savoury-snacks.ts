@@ -5,7 +5,7 @@ import { HEAT_OVEN } from './common-steps';
 
 export const SAVOURY_SNACKS: readonly DishTemplate[] = [
   {
-    keyword: 'fritters',
+    kindPattern: /fritters/,
     styles: ['fritters', 'savoury pancakes'],
     mealTypes: ['snack', 'lunch', 'breakfast'],
     minutes: 20,
@@ -19,6 +19,7 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
       },
       cheese: { accepts: ['feta', 'cheese', 'parmesan'], scale: 0.75 },
       eggs: { ...EGGS, portion: [2] },
+      leavening: { accepts: ['baking powder', 'bicarbonate of soda'] },
       flour: { ...FLOUR, scale: 0.5 },
       onion: { accepts: ['spring onion'] },
       herb: { accepts: ['mint', 'dill', 'parsley', 'chive', 'coriander'] },
@@ -26,13 +27,13 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
       oil: OIL,
     },
     steps: [
-      'Beat the {eggs} with the {flour} until smooth. Stir in the {vegetables,cheese,onion,herb}, then season.',
+      'Beat the {eggs} with the {flour,leavening} until smooth. Stir in the {vegetables,cheese,onion,herb}, then season.',
       'Heat the {oil} in a frying pan over a medium heat. Drop in heaped spoonfuls and flatten them.',
       'Fry for 4 minutes on each side, until golden and cooked through. Serve hot[ with the {dip}].',
     ],
   },
   {
-    keyword: 'dip',
+    kindPattern: /dip/,
     styles: ['dip'],
     mealTypes: ['snack'],
     minutes: 10,
@@ -62,7 +63,7 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'roasted',
+    kindPattern: /roasted/,
     styles: ['roasted bites'],
     mealTypes: ['snack'],
     minutes: 35,
@@ -95,7 +96,7 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'skewers',
+    kindPattern: /skewers/,
     styles: ['skewers'],
     mealTypes: ['snack', 'dinner', 'lunch'],
     minutes: 25,

@@ -7,7 +7,7 @@ const SOFTEN_ONION = 'Heat the {oil} in a saucepan and soften the {onion,garlic}
 
 export const SOUPS: readonly DishTemplate[] = [
   {
-    keyword: 'soup',
+    kindPattern: /soup/,
     styles: ['soup'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 35,
@@ -31,7 +31,7 @@ export const SOUPS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'soup',
+    kindPattern: /soup/,
     styles: ['soup'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 30,
@@ -67,7 +67,7 @@ export const SOUPS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'soup',
+    kindPattern: /soup/,
     styles: ['soup'],
     mealTypes: ['lunch', 'dinner'],
     minutes: 30,

@@ -25,14 +25,14 @@ const CURRY_SPICES: Slot = {
 
 export const STEWS: readonly DishTemplate[] = [
   {
-    keyword: 'curry',
+    kindPattern: /curry/,
     styles: ['curry'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 35,
-    title: '{protein,vegetables,greens:modifier} curry',
+    title: '{protein,vegetables,greens,sauce:modifier} curry',
     slots: {
       protein: {
-        accepts: ['chicken', 'turkey', 'lamb', 'tofu', 'paneer', 'chickpea'],
+        accepts: ['chicken', 'turkey', 'lamb', ...MINCES, 'tofu', 'paneer', 'chickpea'],
         fallbacks: ['chickpea', 'chicken thigh'],
       },
       vegetables: {
@@ -62,7 +62,7 @@ export const STEWS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'dal',
+    kindPattern: /dal/,
     styles: ['curry'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 35,
@@ -89,7 +89,7 @@ export const STEWS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'stew',
+    kindPattern: /stew/,
     styles: ['stew'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 40,
@@ -106,6 +106,7 @@ export const STEWS: readonly DishTemplate[] = [
       greens: GREENS,
       onion: ESSENTIAL_ONION,
       garlic: GARLIC,
+      wine: { accepts: ['wine', 'beer'] },
       seasoning: { accepts: [...WOODY_HERB.accepts, 'paprika'] },
       cube: STOCK_CUBE,
       stock: { ...STOCK, scale: 0.4 },
@@ -113,12 +114,12 @@ export const STEWS: readonly DishTemplate[] = [
     },
     steps: [
       'Heat the {oil} in a heavy pan and fry the {meat,onion,vegetables} for 8 minutes, until starting to brown. [Stir in the {garlic,seasoning}.]',
-      'Add the {tomatoes,pulses,stock,cube}. Half cover and simmer for 20 minutes, until thick and cooked through.',
+      '[Pour in the {wine} and boil for 2 minutes.] Add the {tomatoes,pulses,stock,cube}. Half cover and simmer for 20 minutes, until thick and cooked through.',
       '[Stir in the {greens} and cook for {greens:minutes} minutes.] Season to taste and ladle into bowls.',
     ],
   },
   {
-    keyword: 'chilli',
+    kindPattern: /chilli/,
     styles: ['stew'],
     mealTypes: ['dinner'],
     minutes: 40,
@@ -144,7 +145,7 @@ export const STEWS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'braised',
+    kindPattern: /braised/,
     styles: ['stew'],
     mealTypes: ['dinner'],
     minutes: 120,

@@ -14,7 +14,7 @@ import { BREAD, EGGS, FLOUR, MILK, SWEET_SPICE, SYRUP, WATER } from './common-sl
 
 export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
   {
-    keyword: 'porridge',
+    kindPattern: /porridge/,
     styles: ['porridge'],
     mealTypes: ['breakfast'],
     isSweet: true,
@@ -30,24 +30,25 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     },
     steps: [
       'Put the {oats,milk,spice} in a saucepan and bring to a simmer.',
-      'Cook over a low heat for 5 minutes, stirring, until thick and creamy.',
+      'Cook over a low heat for 5 minutes, stirring, until thick and smooth.',
       'Take off the heat and leave to stand for 1 minute.',
       'Spoon into bowls[ and top with the {fruit,topping,syrup}].',
     ],
   },
   {
-    keyword: 'pancakes',
+    kindPattern: /pancakes/,
     styles: ['pancakes'],
     mealTypes: ['breakfast', 'snack', 'lunch'],
     isSweet: true,
     minutes: 20,
+    suitsAccompaniments: true,
     title: 'Pancakes[ with {fruit,topping}]',
     slots: {
       flour: FLOUR,
       eggs: { ...EGGS, portion: [2] },
       milk: { ...MILK, portion: [250, 'ml'] },
       fruit: { accepts: DESSERT_FRUITS },
-      topping: { accepts: [...SYRUPS, 'jam', 'chocolate', 'sugar', 'other sweet'] },
+      topping: { accepts: [...SYRUPS, 'jam', 'chocolate', 'sugar'] },
       fat: { accepts: ['butter'], fallbacks: ['vegetable oil'] },
     },
     steps: [
@@ -58,7 +59,7 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'smoothie',
+    kindPattern: /smoothie/,
     styles: ['smoothie'],
     mealTypes: ['breakfast', 'snack'],
     isSweet: true,
@@ -84,11 +85,12 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'bowl',
+    kindPattern: /bowl/,
     styles: ['yoghurt bowl', 'granola'],
     mealTypes: ['breakfast', 'snack'],
     isSweet: true,
     minutes: 5,
+    suitsAccompaniments: true,
     title: '{yoghurt} bowl with {fruit,crunch,syrup}',
     slots: {
       yoghurt: {
@@ -108,7 +110,7 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'french toast',
+    kindPattern: /french toast/,
     styles: ['sweet toast'],
     mealTypes: ['breakfast', 'snack'],
     isSweet: true,
@@ -131,7 +133,7 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     ],
   },
   {
-    keyword: 'compote',
+    kindPattern: /compote/,
     styles: ['compote', 'pudding'],
     mealTypes: ['breakfast', 'snack'],
     isSweet: true,
