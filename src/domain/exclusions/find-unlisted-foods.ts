@@ -5,7 +5,13 @@ import { qualifyFood, type QualifiedFood } from '@domain/ingredients/qualify-foo
 import { findSingleWord } from '@domain/ingredients/segment-text';
 import { joinWords, tokenizeText } from '@domain/ingredients/tokenize-text';
 import type { RecipeContent } from '@domain/recipes/recipe';
-import { DISH_WORDS, FLOUR_DISH_WORDS, FLOUR_MIXTURE_WORDS, SIDE_DISH_MARKERS } from './data/recipe-words';
+import {
+  COOKING_PARTICIPLES,
+  DISH_WORDS,
+  FLOUR_DISH_WORDS,
+  FLOUR_MIXTURE_WORDS,
+  SIDE_DISH_MARKERS,
+} from './data/recipe-words';
 import { listStepFoods, listTitleFoods } from './list-text-foods';
 
 export type RecipeText = Pick<RecipeContent, 'title' | 'ingredients' | 'steps'>;
@@ -14,12 +20,17 @@ function listLastWordForms({ segment }: QualifiedFood): readonly string[] {
   return segment.tokens.at(-1)?.forms ?? [];
 }
 
-/** True if `mention` is the last word of `listedFood`: "the milk" for coconut milk. */
+function endsWithWord(food: QualifiedFood, words: readonly string[]): boolean {
+  return listLastWordForms(food).some((form) => words.includes(form));
+}
+
+/** True if `mention` is the last word of `listedFood`, alone or as cooked: "the milk" for coconut milk, "the fried onions". */
 function isAbbreviation(mention: QualifiedFood, listedFood: QualifiedFood): boolean {
   // Cooks shorten vegan butter to "butter", but not peanut butter.
   if (mention.ingredient.name === 'butter' && listedFood.ingredient.category !== 'plant_substitute') return false;
-  const lastWords = new Set([...listLastWordForms(listedFood), ...listedFood.ingredient.name.split(' ').slice(-1)]);
-  return findSingleWord(mention.segment, lastWords) !== undefined || lastWords.has(mention.ingredient.name);
+  if (!mention.segment.tokens.slice(0, -1).every((token) => COOKING_PARTICIPLES.has(token.word))) return false;
+  const lastWords = [...listLastWordForms(listedFood), ...listedFood.ingredient.name.split(' ').slice(-1)];
+  return endsWithWord(mention, lastWords) || lastWords.includes(mention.ingredient.name);
 }
 
 function refersTo(mention: QualifiedFood, listedFood: QualifiedFood): boolean {
@@ -44,21 +55,33 @@ function listOutputWords(title: string, listedFoods: readonly QualifiedFood[]): 
   return [...dishWords, ...words.filter((word) => FLOUR_DISH_WORDS.has(word)), ...FLOUR_MIXTURE_WORDS];
 }
 
-/** Replaces a mention of the recipe's output by the foods in its other words: "pecan pie" still mentions pecans. */
-function removeOutputWord(mention: QualifiedFood, outputWords: readonly string[]): readonly QualifiedFood[] {
-  if (!listLastWordForms(mention).some((form) => outputWords.includes(form))) return [mention];
-  return listTitleFoods(joinWords(mention.segment.tokens.slice(0, -1))).map((food) =>
-    qualifyFood(food.segment, mention.clearedTraits),
+/** True if `titleFood` is a named dish, such as pad thai, that the recipe makes from one of its usual ingredients. */
+function isOutputDish({ ingredient }: QualifiedFood, listedFoods: readonly QualifiedFood[]): boolean {
+  return (
+    ingredient.category === 'prepared' &&
+    listedFoods.some((food) => food.ingredient.lineage.some((name) => ingredient.componentNames.has(name)))
   );
+}
+
+/** Returns the foods in the words of a mention of the recipe's output: "pecan pie" still mentions pecans. */
+function listConstituentFoods(mention: QualifiedFood, outputWords: readonly string[]): QualifiedFood[] {
+  const { tokens } = mention.segment;
+  return [tokens.slice(0, -1), tokens.slice(-1)]
+    .flatMap((wordTokens) => listTitleFoods(joinWords(wordTokens)))
+    .filter((food) => food.ingredient.category !== 'prepared' && !endsWithWord(food, outputWords))
+    .map((food) => qualifyFood(food.segment, mention.clearedTraits));
 }
 
 /** Returns the foods that the title or a step mentions and the ingredient list omits. */
 export function findUnlistedFoods({ title, ingredients, steps }: RecipeText): QualifiedFood[] {
   const listedFoods = ingredients.flatMap(({ name }) => analyzeName(name).foods);
   const outputWords = listOutputWords(title, listedFoods);
+  const outputDishes = listTitleFoods(title).filter((food) => isOutputDish(food, listedFoods));
+  const isOutput = (mention: QualifiedFood): boolean =>
+    endsWithWord(mention, outputWords) || outputDishes.some((dish) => dish.ingredient === mention.ingredient);
   const filterUnlisted = (mentions: readonly QualifiedFood[], knownFoods: readonly QualifiedFood[]): QualifiedFood[] =>
     mentions
-      .flatMap((mention) => removeOutputWord(mention, outputWords))
+      .flatMap((mention) => (isOutput(mention) ? listConstituentFoods(mention, outputWords) : mention))
       .filter((mention) => !knownFoods.some((knownFood) => refersTo(mention, knownFood)));
 
   const titleFoods = filterUnlisted(listTitleFoods(title), listedFoods);

@@ -25,8 +25,10 @@ function isVerb(segment: Segment, index: number, segments: readonly Segment[]): 
   return index === 0 || nextSegment.name === 'the' || (segment.startsClause && nextSegment.name === 'together');
 }
 
-function isIngredientMention({ segment }: QualifiedFood): boolean {
-  return findSingleWord(segment, NON_INGREDIENT_WORDS) === undefined;
+function isIngredientMention({ ingredient, segment }: QualifiedFood): boolean {
+  const isNonIngredient =
+    NON_INGREDIENT_WORDS.has(joinWords(segment.tokens)) || findSingleWord(segment, NON_INGREDIENT_WORDS) !== undefined;
+  return !isNonIngredient && !ingredient.lineage.includes('kitchen supply');
 }
 
 /** Returns the foods that a title, or another text without verbs, mentions. */

@@ -1,5 +1,5 @@
 import { getIngredient } from '@domain/ingredients/catalog';
-import type { Trait } from '@domain/ingredients/ingredient';
+import { isCarbohydrateFlag, type Trait } from '@domain/ingredients/ingredient';
 import { memoizeByKey } from '@domain/ingredients/memoize';
 import type { QualifiedFood } from '@domain/ingredients/qualify-foods';
 import { getCanonicalName } from '@domain/ingredients/resolve-ingredient';
@@ -28,7 +28,7 @@ function createPattern(restriction: string, kind: RestrictionKind): RestrictionP
       pattern.terms.push(...resolution.terms);
     } else {
       pattern.literalPhrases.push(tokenizeText(item), tokenizeText(getCanonicalName(item)));
-      if (kind === 'allergy') pattern.terms.push(...listFoodTerms(item));
+      if (kind === 'allergy') pattern.terms.push(...listFoodTerms(item, kind));
     }
   }
   return pattern;
@@ -57,7 +57,7 @@ function matchesTerm(
 /** True if removing `trait` from a food removes its sub-ingredient `name`: gluten-free pasta has no wheat. */
 function isSourceOf(name: string, trait: Trait): boolean {
   // Sugar-free and low-carbohydrate products can still contain sweet or starchy foods.
-  return trait !== 'sugar' && trait !== 'starch' && getIngredient(name).traits.has(trait);
+  return !isCarbohydrateFlag(trait) && getIngredient(name).traits.has(trait);
 }
 
 function includesPhrase(tokens: readonly Token[], phrase: readonly Token[]): boolean {

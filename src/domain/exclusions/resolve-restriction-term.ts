@@ -1,4 +1,6 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
+import type { Ingredient } from '@domain/ingredients/ingredient';
+import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { searchIngredients } from '@domain/ingredients/search-ingredients';
 import { normalizePhrase } from '@domain/ingredients/tokenize-text';
 import { GROUP_WORDS } from './data/group-words';
@@ -19,19 +21,30 @@ function findGroupTerms(phrase: string): readonly string[] | undefined {
     .find(Boolean);
 }
 
+/** An allergy to a product that is named after its source ("peanut butter", "egg white") is an allergy to the source. */
+function listAllergySourceNames(ingredient: Ingredient): string[] {
+  const sourceNames = ingredient.name
+    .split(' ')
+    .flatMap((word) => resolveIngredient(word)?.name ?? [])
+    .filter((name) => ingredient.componentNames.has(name) && !ingredient.lineage.includes(name));
+  return sourceNames.length > 0 ? sourceNames : [ingredient.name];
+}
+
 /** Returns the allergen ids and entry names of the foods in `text`, ignoring every other word. */
-export function listFoodTerms(text: string): string[] {
-  return analyzeName(text).foods.flatMap(({ ingredient }) => findGroupTerms(ingredient.name) ?? ingredient.name);
+export function listFoodTerms(text: string, kind: RestrictionKind): string[] {
+  return analyzeName(text)
+    .foods.flatMap(({ ingredient }) => (kind === 'allergy' ? listAllergySourceNames(ingredient) : ingredient.name))
+    .flatMap((name) => findGroupTerms(name) ?? name);
 }
 
 function resolvePhrase(phrase: string, kind: RestrictionKind): readonly string[] | null {
   const groupTerms = findGroupTerms(phrase);
   if (groupTerms) return groupTerms;
   const { segments, foods, isKnown } = analyzeName(phrase);
-  // An allergy to "dried mango" covers all mango. A dislike of it does not, so it is left to literal matching.
+  // An allergy to "cooked carrot" covers all carrot. A dislike of it does not, so it is left to literal matching.
   const isWholeFood =
     kind === 'allergy' || segments.every((segment) => segment.kind === 'food' || segment.kind === 'ignored');
-  return isKnown && foods.length === 1 && isWholeFood ? listFoodTerms(phrase) : null;
+  return isKnown && foods.length === 1 && isWholeFood ? listFoodTerms(phrase, kind) : null;
 }
 
 function resolveItem(text: string, kind: RestrictionKind): readonly string[] | null {

@@ -12,7 +12,8 @@ export interface NameAnalysis {
 
 /** Returns the name of the entry that `descriptor` and `food` spell together, if that entry includes `food`. */
 function findCombinedName(descriptor: Segment, food: Segment): string | undefined {
-  if (descriptor.kind !== 'variety' && descriptor.kind !== 'product') return undefined;
+  const isMincing = descriptor.name === 'minced' || descriptor.name === 'ground';
+  if (descriptor.kind !== 'variety' && descriptor.kind !== 'product' && !isMincing) return undefined;
   return [`${descriptor.name} ${food.name}`, `${food.name} ${descriptor.name}`]
     .map(segmentText)
     .flatMap((segments) => (segments.length === 1 ? segments : []))

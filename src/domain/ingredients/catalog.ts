@@ -1,5 +1,5 @@
 import { CATALOG_FAMILIES } from './data/families';
-import type { CatalogEntry, CatalogFamily, Ingredient } from './ingredient';
+import { isCarbohydrateFlag, type CatalogEntry, type CatalogFamily, type Ingredient } from './ingredient';
 import { memoizeValue } from './memoize';
 
 interface CatalogRecord {
@@ -20,6 +20,7 @@ const getRecordsByName = memoizeValue(() => {
 function buildIngredient({ entry, family }: CatalogRecord): Ingredient {
   const parent = entry.parent === undefined ? null : getIngredient(entry.parent);
   const sources = [...(parent ? [parent] : []), ...(entry.contains ?? []).map(getIngredient)];
+  const traceSources = (entry.containsTraces ?? []).map(getIngredient);
   return {
     name: entry.name,
     category: family.category,
@@ -27,12 +28,16 @@ function buildIngredient({ entry, family }: CatalogRecord): Ingredient {
     defaultLocation: entry.location ?? parent?.defaultLocation ?? family.location,
     isCountable: entry.isCountable ?? parent?.isCountable ?? family.isCountable,
     lineage: [entry.name, ...(parent?.lineage ?? [])],
-    componentNames: new Set([entry.name, ...sources.flatMap((source) => [...source.componentNames])]),
+    componentNames: new Set([
+      entry.name,
+      ...[...sources, ...traceSources].flatMap((source) => [...source.componentNames]),
+    ]),
     providedNames: [...(entry.provides ?? []), ...(parent?.providedNames ?? [])],
     traits: new Set([
       ...(entry.allergens ?? []),
       ...(entry.flags ?? []),
       ...sources.flatMap((source) => [...source.traits]),
+      ...traceSources.flatMap((source) => [...source.traits].filter((trait) => !isCarbohydrateFlag(trait))),
     ]),
   };
 }

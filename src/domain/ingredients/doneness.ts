@@ -16,10 +16,12 @@ const MINCED_TERMS = new Set(['minced', 'ground', 'mince', 'minced meat', 'sausa
 export function getDonenessKind(name: string): DonenessKind | null {
   const analysis = analyzeName(name);
   const food = findMainFood(analysis);
-  if (!food || !isMeatOrSeafood(food.ingredient) || food.clearedTraits.includes('meat')) return null;
+  if (!food || !isMeatOrSeafood(food.ingredient)) return null;
+  const isPlantSubstitute = !food.traits.includes('meat') && !food.traits.includes('fish');
+  if (isPlantSubstitute) return null;
 
   const { category, lineage, traits } = food.ingredient;
-  const terms = [...lineage, ...food.ingredient.name.split(' '), ...analysis.segments.map((segment) => segment.name)];
+  const terms = [...lineage, ...analysis.segments.map((segment) => segment.name)];
   if (terms.some((term) => READY_TO_EAT_TERMS.has(term))) return null;
   if (category === 'poultry' || category === 'fish') return category;
   if (category === 'meat' && terms.some((term) => MINCED_TERMS.has(term))) return 'minced_meat';

@@ -36,6 +36,8 @@ export interface CatalogEntry {
   parent?: string;
   /** The sub-ingredients of the usual recipe. Only their allergens and flags are inherited. */
   contains?: readonly string[];
+  /** Sub-ingredients in amounts too small to pass on `starch` or `sugar`: the wheat in soy sauce. */
+  containsTraces?: readonly string[];
   allergens?: readonly Allergen[];
   flags?: readonly DietFlag[];
   /** Entries other than its ancestors that this food satisfies: a lemon provides lemon juice. */
@@ -72,4 +74,8 @@ export interface Ingredient {
 
 export function isMeatOrSeafood({ category }: Ingredient): boolean {
   return category === 'meat' || category === 'poultry' || category === 'fish' || category === 'shellfish';
+}
+
+export function isCarbohydrateFlag(trait: Trait): boolean {
+  return trait === 'starch' || trait === 'sugar';
 }

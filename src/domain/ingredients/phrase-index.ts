@@ -60,13 +60,16 @@ interface PhraseMatch {
 export function findLongestPhrase(tokens: readonly Token[], firstIndex: number): PhraseMatch | null {
   const index = getPhraseIndex();
   let longestMatch: PhraseMatch | null = null;
+  let clears: readonly Trait[] = [];
   let prefixes = [''];
   for (let tokenCount = 1; prefixes.length > 0; tokenCount += 1) {
     const token = tokens[firstIndex + tokenCount - 1];
     if (!token || (tokenCount > 1 && token.startsClause)) break;
     const keys = prefixes.flatMap((prefix) => token.forms.map((form) => prefix + form)).filter((key) => index.has(key));
     const term = keys.map((key) => index.get(key)).find(Boolean);
-    if (term) longestMatch = { term, tokenCount };
+    // A phrase keeps the qualifier that it begins with, which then also applies to the patty in "vegan burger patty".
+    clears = term?.clears ?? clears;
+    if (term) longestMatch = { term: { ...term, clears }, tokenCount };
     prefixes = keys.map((key) => `${key} `);
   }
   return longestMatch;

@@ -7,21 +7,39 @@ export interface QualifiedFood {
   ingredient: Ingredient;
   segment: Segment;
   traits: readonly Trait[];
+  /** The traits of `ingredient` that a qualifier removed. */
   clearedTraits: readonly Trait[];
 }
 
 const MEAT_SUBSTITUTE_ALLERGENS: readonly Trait[] = ['soy', 'gluten'];
+/** Foods, with their varieties, that have no free-from version: a "nut-free almond cake" still names almonds. */
+const UNQUALIFIABLE_NAMES = new Set([
+  'tree nut',
+  'peanut',
+  'sesame seed',
+  'barley',
+  'rye',
+  'spelt',
+  'seitan',
+  'whey',
+  'casein',
+]);
+const NOUN_PHRASE_STARTERS = new Set(['a', 'an', 'the', 'some', 'then', 'to']);
 
 function hasFood(segments: readonly Segment[]): boolean {
   return segments.some((segment) => segment.kind === 'food');
 }
 
-/** Splits `segments` at punctuation and connectors, and where a run of adjacent foods ends. */
+function startsNounPhrase(segment: Segment, previousSegment: Segment | undefined): boolean {
+  if (!previousSegment || segment.startsClause || NOUN_PHRASE_STARTERS.has(segment.name)) return true;
+  const endsFoodRun = previousSegment.kind === 'food' && segment.kind !== 'food' && segment.kind !== 'product';
+  return endsFoodRun || segment.kind === 'connector' || segment.kind === 'unknown';
+}
+
 function splitNounPhrases(segments: readonly Segment[]): Segment[][] {
   const nounPhrases: Segment[][] = [];
   segments.forEach((segment, index) => {
-    const endsFoodRun = segments[index - 1]?.kind === 'food' && segment.kind !== 'food' && segment.kind !== 'product';
-    if (segment.startsClause || segment.kind === 'connector' || endsFoodRun) nounPhrases.push([]);
+    if (startsNounPhrase(segment, segments[index - 1])) nounPhrases.push([]);
     nounPhrases.at(-1)?.push(segment);
   });
   return nounPhrases;
@@ -40,17 +58,23 @@ function listQualifierScopes(segments: readonly Segment[]): (readonly Segment[])
   return nounPhrases.length === 1 ? [segments] : nounPhrases.filter(hasFood);
 }
 
-export function qualifyFood(segment: Segment, clearedTraits: readonly Trait[]): QualifiedFood {
+export function qualifyFood(segment: Segment, traitsToClear: readonly Trait[]): QualifiedFood {
   const ingredient = getIngredient(segment.name);
-  const isMeatSubstitute = clearedTraits.includes('meat') && isMeatOrSeafood(ingredient);
-  const traits = [...ingredient.traits, ...(isMeatSubstitute ? MEAT_SUBSTITUTE_ALLERGENS : [])];
-  return { ingredient, segment, clearedTraits, traits: traits.filter((trait) => !clearedTraits.includes(trait)) };
+  const isQualifiable = !ingredient.lineage.some((name) => UNQUALIFIABLE_NAMES.has(name));
+  const isCleared = (trait: Trait): boolean => isQualifiable && traitsToClear.includes(trait);
+  const substituteAllergens = isMeatOrSeafood(ingredient) && isCleared('meat') ? MEAT_SUBSTITUTE_ALLERGENS : [];
+  return {
+    ingredient,
+    segment,
+    traits: [...ingredient.traits, ...substituteAllergens].filter((trait) => !isCleared(trait)),
+    clearedTraits: [...ingredient.traits].filter(isCleared),
+  };
 }
 
 /** Returns the foods among `segments`, in order. */
 export function qualifyFoods(segments: readonly Segment[]): QualifiedFood[] {
   return listQualifierScopes(segments).flatMap((scope) => {
-    const clearedTraits = [...new Set(scope.flatMap((segment) => segment.clears ?? []))];
-    return scope.filter((segment) => segment.kind === 'food').map((segment) => qualifyFood(segment, clearedTraits));
+    const traitsToClear = [...new Set(scope.flatMap((segment) => segment.clears ?? []))];
+    return scope.filter((segment) => segment.kind === 'food').map((segment) => qualifyFood(segment, traitsToClear));
   });
 }

@@ -3,6 +3,7 @@ import { analyzeName, findMainFood, type NameAnalysis } from './analyze-name';
 import type { Ingredient } from './ingredient';
 import { memoizeByKey } from './memoize';
 import type { Segment } from './segment-text';
+import { joinWords } from './tokenize-text';
 
 /** Returns the main food in `name`, even if other words are unknown. */
 export function resolveIngredient(name: string): Ingredient | null {
@@ -28,15 +29,20 @@ export function joinSegments(segments: readonly Segment[]): string {
   return names.join(' ');
 }
 
-function formatName({ segments }: NameAnalysis): string {
-  return joinSegments(segments.filter((segment) => segment.kind !== 'ignored'));
+/** Foods other than the main one keep their spelling: "caramelised onions" must not become "sugar onion". */
+function formatName(analysis: NameAnalysis): string {
+  const mainSegment = findMainFood(analysis)?.segment;
+  return joinSegments(
+    analysis.segments
+      .filter((segment) => segment.kind !== 'ignored')
+      .map((segment) =>
+        segment.kind === 'food' && segment !== mainSegment ? { ...segment, name: joinWords(segment.tokens) } : segment,
+      ),
+  );
 }
 
 function serializeMeaning(analysis: NameAnalysis): string {
-  return JSON.stringify([
-    formatName(analysis),
-    analysis.foods.map((food) => [food.ingredient.name, food.clearedTraits]),
-  ]);
+  return JSON.stringify([formatName(analysis), analysis.foods.map((food) => [food.ingredient.name, food.traits])]);
 }
 
 /**

@@ -5,7 +5,7 @@ export const DISH_WORDS: ReadonlySet<string> = new Set([
   'dahl', 'dal', 'dhal', 'dip', 'enchilada', 'fajita', 'falafel', 'flapjack', 'fries', 'frittata', 'fritter', 'fudge', 'goulash', 'granola',
   'gratin', 'hotcake', 'jam', 'kebab', 'kofta', 'korma', 'latte', 'loaf', 'mash', 'milkshake', 'mousse', 'muffin', 'nugget', 'omelet',
   'omelette', 'paella', 'pakora', 'pancake', 'patty', 'pie', 'pilaf', 'pizza', 'porridge', 'pudding', 'quesadilla', 'ragu', 'risotto', 'roll',
-  'salad', 'sandwich', 'slaw', 'smoothie', 'sorbet', 'soup', 'stew', 'sushi', 'taco', 'tart', 'waffle', 'wrap',
+  'salad', 'sandwich', 'slaw', 'smoothie', 'sorbet', 'soup', 'stew', 'strudel', 'sushi', 'taco', 'tart', 'waffle', 'wrap',
 ]);
 
 /** Dishes that are the recipe's output only if it lists a flour. Otherwise they are bought, and are ingredients. */
@@ -17,11 +17,22 @@ export const FLOUR_DISH_WORDS: ReadonlySet<string> = new Set([
 /** Intermediate products of any recipe that lists a flour. */
 export const FLOUR_MIXTURE_WORDS: readonly string[] = ['batter', 'crust', 'dough'];
 
-/** Words that, alone in a title or step, denote the recipe's own mixture, a part of a food or equipment. */
+/** Catalog phrases that do not name an ingredient when they occur in a title or step. */
 export const NON_INGREDIENT_WORDS: ReadonlySet<string> = new Set([
-  'batter', 'bone', 'brine', 'casserole', 'crisp', 'crumb', 'crust', 'curd', 'curry', 'dough', 'dressing', 'dripping', 'fat', 'glaze', 'grain',
-  'heart', 'loaf', 'marinade', 'mash', 'neck', 'patty', 'rib', 'salad', 'seasoning', 'soap', 'soup', 'spice', 'sponge', 'spray', 'starch', 'stew',
+  // The recipe's own mixture
+  'batter', 'brine', 'casserole', 'coating', 'crumb', 'crust', 'curd', 'curry', 'dessert', 'dough', 'dressing', 'dripping',
+  'glaze', 'loaf', 'marinade', 'mash', 'patty', 'salad', 'seasoning', 'soup', 'spice', 'sponge', 'stew',
+  // A part or property of a food
+  'acid', 'bone', 'color', 'colour', 'fat', 'grain', 'heart', 'rib', 'shells', 'starch', 'tissue', 'whites',
+  // Adjectives
+  'buffalo', 'buttery', 'caramelised', 'caramelized', 'cheesy', 'coated', 'creamy', 'crisp', 'crusted', 'glazed',
+  'marinated', 'meaty', 'nutty', 'seasoned',
+  // Equipment and hygiene
+  'cleaner', 'soap', 'stock pot',
 ]);
+
+/** Words that turn a listed food into a catalog dish, although the recipe only cooked it: "the mashed potatoes". */
+export const COOKING_PARTICIPLES: ReadonlySet<string> = new Set(['fried', 'mashed', 'pickled', 'scrambled', 'whipped']);
 
 /** Foods that are usually verbs in a step: "toast the seeds". */
 export const USUAL_VERBS: ReadonlySet<string> = new Set([

@@ -47,7 +47,7 @@ export const MUSHROOMS: CatalogFamily = {
     { name: 'pioppino mushroom', synonyms: ['pioppini mushroom', 'pioppino', 'pioppini'], parent: 'mushroom' },
     { name: 'pleurotus mushroom', synonyms: ['pleurotus'], parent: 'mushroom' },
     { name: 'porcini mushroom', synonyms: ['cep mushroom', 'cepe mushroom', 'penny bun mushroom', 'bolete mushroom', 'boletus mushroom', 'king bolete mushroom', 'boletus edulis mushroom', 'porcini', 'cep', 'cepe', 'penny bun', 'bolete', 'boletus', 'king bolete', 'boletus edulis'], parent: 'mushroom' },
-    { name: 'portobello mushroom', synonyms: ['portabella mushroom', 'portabello mushroom', 'portobella mushroom', 'portobello', 'portabella', 'portabello', 'portobella'], parent: 'mushroom' },
+    { name: 'portobello mushroom', synonyms: ['portabella mushroom', 'portabello mushroom', 'portobella mushroom', 'portobello', 'portabella', 'portabello', 'portobella', 'mushroom steak', 'portobello steak'], parent: 'mushroom' },
     { name: 'puffball mushroom', synonyms: ['puffball'], parent: 'mushroom' },
     { name: 'reishi mushroom', synonyms: ['reishi'], parent: 'mushroom' },
     { name: 'shaggy mane mushroom', synonyms: ['shaggy mane'], parent: 'mushroom' },

@@ -25,7 +25,7 @@ export const PREPARED_FOODS: CatalogFamily = {
     { name: 'cheeseburger', contains: ['flour', 'burger', 'cheese', 'burger bun'], emoji: '🍔' },
     { name: 'chicken kiev', synonyms: ['chicken kyiv'], contains: ['breadcrumb', 'egg', 'milk', 'chicken', 'garlic butter'], emoji: '🍗', location: 'freezer' },
     { name: 'chicken noodle soup', contains: ['stock', 'chicken', 'egg noodle'] },
-    { name: 'chicken nugget', synonyms: ['nugget', 'chicken goujon', 'goujon', 'chicken finger', 'popcorn chicken', 'fried chicken', 'chicken dipper', 'chicken tender'], contains: ['breadcrumb', 'egg', 'milk', 'chicken'], emoji: '🍗', location: 'freezer', isCountable: true },
+    { name: 'chicken nugget', synonyms: ['nugget', 'chicken goujon', 'goujon', 'chicken finger', 'popcorn chicken', 'fried chicken', 'chicken dipper'], contains: ['breadcrumb', 'egg', 'milk', 'chicken'], emoji: '🍗', location: 'freezer', isCountable: true },
     { name: 'chicken salad', synonyms: ['coronation chicken'], contains: ['chicken', 'mayonnaise', 'celery'], emoji: '🥗' },
     { name: 'chicken schnitzel', synonyms: ['chicken katsu', 'chicken milanese'], contains: ['breadcrumb', 'egg', 'milk', 'chicken'], emoji: '🍗', location: 'freezer' },
     { name: 'chicken soup', synonyms: ['cream of chicken soup', 'cream of chicken'], contains: ['stock', 'chicken', 'cream', 'flour'] },

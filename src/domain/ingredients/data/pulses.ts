@@ -47,7 +47,7 @@ export const PULSES: CatalogFamily = {
     { name: 'castelluccio lentil', parent: 'lentil' },
     { name: 'green lentil', parent: 'lentil' },
     { name: 'puy lentil', synonyms: ['french lentil', 'lentille du puy', 'le puy lentil', 'lentil du puy', 'du puy lentil'], parent: 'lentil' },
-    { name: 'red lentil', synonyms: ['masoor dal', 'masoor', 'split red lentil', 'coral lentil'], parent: 'lentil' },
+    { name: 'red lentil', synonyms: ['masoor dal', 'masoor', 'split red lentil', 'coral lentil', 'orange lentil'], parent: 'lentil' },
     { name: 'yellow lentil', parent: 'lentil' },
     { name: 'lupin', synonyms: ['lupine', 'lupini', 'lupini bean', 'lupin bean', 'lupin seed', 'lupinus'], parent: 'pulse', allergens: ['lupin'], isCountable: false },
     { name: 'marrowfat pea', synonyms: ['mushy pea', 'carlin pea'], parent: 'pulse', contains: ['pea'] },

@@ -14,8 +14,7 @@ function createAbsenceQualifier(words: readonly [string, ...string[]], clears: r
   return { name: `${words[0]}-free`, synonyms: [...synonyms, ...otherSynonyms], clears };
 }
 
-/** Phrases that remove traits from the food that they qualify. */
-export const QUALIFIERS: readonly Qualifier[] = [
+const AFFIRMATIVE_QUALIFIERS: readonly Qualifier[] = [
   { name: 'vegan', synonyms: ['plant based'], clears: [...NON_VEGETARIAN_TRAITS, 'milk', 'egg', 'animal_product'] },
   { name: 'vegetarian', synonyms: [], clears: NON_VEGETARIAN_TRAITS },
   { name: 'halal', synonyms: [], clears: ['unspecified_animal'] },
@@ -45,3 +44,11 @@ export const QUALIFIERS: readonly Qualifier[] = [
   createAbsenceQualifier(['wheat'], []),
   createAbsenceQualifier(['grain'], []),
 ];
+
+// "Non-vegan cheese" and "preferably gluten-free pasta" clear nothing.
+const CANCELLED_QUALIFIERS = ['not', 'non', 'unless', 'optionally', 'preferably', 'ideally'].flatMap((prefix) =>
+  AFFIRMATIVE_QUALIFIERS.map(({ name }) => ({ name: `${prefix} ${name}`, synonyms: [], clears: [] })),
+);
+
+/** Phrases that remove traits from the food that they qualify. */
+export const QUALIFIERS: readonly Qualifier[] = [...AFFIRMATIVE_QUALIFIERS, ...CANCELLED_QUALIFIERS];
