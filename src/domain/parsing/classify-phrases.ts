@@ -17,9 +17,11 @@ const SPACED_SEPARATORS = ['/', '-', '–', '—'];
 const CONJUNCTIONS = ['and', '&', '+', 'plus', 'but'];
 const CONNECTORS = ['of', 'or', 'with', 'without', 'in', 'on', 'for', 'from', 'to'];
 const ABBREVIATIONS = ['st', 'dr', 'mr', 'mrs', 'no', 'approx'];
+/** The catalog lists "breaded" as a food, for its allergens. "seed" and "seaweed" are not participles. */
+const PARTICIPLE_PATTERN = /^[a-z]+[^e]ed$/i;
 const MAX_NOTE_TOKEN_COUNT = 30;
 
-/** Maps the index of each token inside one of `spans`, which must be in order, to the phrase that ends with that span. */
+/** Maps the index of each token inside one of the ordered `spans` to a phrase that ends with that span. */
 function indexSpans<Match extends Span>(
   tokens: readonly Token[],
   spans: Match[],
@@ -91,7 +93,9 @@ function selectLongest(candidates: (PhraseResult | null | undefined)[]): PhraseR
 export function classifyPhrases(line: string): Phrase[] {
   const tokens = tokenizeText(line);
   const fillers = indexSpans(tokens, findFillerSpans(line), () => ({ type: 'filler' }));
-  const foods = indexSpans(tokens, findFoodSpans(line), ({ ingredient }) => ({ type: 'food', ingredient }));
+  const foods = indexSpans(tokens, findFoodSpans(line), ({ ingredient, startIndex, endIndex }) =>
+    PARTICIPLE_PATTERN.test(line.slice(startIndex, endIndex)) ? { type: 'descriptor' } : { type: 'food', ingredient },
+  );
   const fixedNames = indexSpans(tokens, findFixedNameSpans(line), () => ({ type: 'food', ingredient: null }));
   const phrases: Phrase[] = [];
 

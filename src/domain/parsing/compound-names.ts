@@ -9,8 +9,8 @@ const GENERAL_HEAD_NOUNS = new Set([
   'flower', 'blossom', 'head', 'heart', 'peel', 'rind', 'zest', 'skin', 'shell', 'pulp', 'yolk', 'thread',
   'breast', 'thigh', 'leg', 'wing', 'rib', 'loin', 'shank', 'shoulder', 'chop', 'fillet', 'filet', 'cutlet', 'bone',
   'fat', 'slice', 'wedge', 'half', 'quarter', 'chunk', 'cube', 'piece', 'strip', 'stick', 'ring', 'flake',
-  'crumb', 'ball', 'bar', 'sheet', 'wrapper', 'bag', 'powder', 'paste', 'puree', 'purée', 'extract', 'essence',
-  'concentrate', 'seasoning', 'mix', 'blend', 'sauce', 'dressing', 'spread', 'syrup', 'liqueur',
+  'crumb', 'dough', 'ball', 'bar', 'sheet', 'wrapper', 'bag', 'powder', 'paste', 'puree', 'purée', 'extract',
+  'essence', 'concentrate', 'seasoning', 'mix', 'blend', 'sauce', 'dressing', 'spread', 'syrup', 'liqueur',
 ]);
 
 // prettier-ignore
@@ -37,7 +37,7 @@ const HEAD_NOUNS_BY_CATEGORY: Partial<Record<IngredientCategory, string[]>> = {
   fish: [...DISHES, 'steak'],
   shellfish: [...DISHES, 'meat'],
   fruit: FRUIT_PRODUCTS,
-  sweet: DESSERTS,
+  sweet: [...DESSERTS, 'chip'],
   nut: [...DESSERTS, 'oil', 'flour', 'butter', 'milk'],
   seed: ['oil', 'flour', 'butter', 'milk'],
   herb: ['tea', 'oil', 'vinegar', 'pesto'],

@@ -75,7 +75,7 @@ function readDuration(tokens: readonly Token[], index: number): ReadResult<numbe
   return isRange ? { value: lowerBound.value, nextIndex: upperBound.nextIndex } : lowerBound;
 }
 
-/** Returns the durations in `step` that can run as a timer, with offsets into `step`. A range yields its lower bound. */
+/** Returns the durations in `step` with their character offsets. A range yields its lower bound. */
 export function findDurations(step: string): Duration[] {
   const tokens = tokenizeText(step);
   const durations: Duration[] = [];

@@ -7,14 +7,16 @@ const LOCATION =
 const FILLERS = [
   // Destinations and sources
   `(?:to|on|onto|in|into|from|at|for) (?:(?:the|my|our|a|this) )?(?:[a-z]+(?:'s)? )?(?:${LOCATION})`,
-  '(?:grocery|groceries|shopping) list|on (?:your|the) way(?: home| back)?|at home|on hand|in stock|(?:for )?(?:today|tonight|tomorrow)',
+  '(?:grocery|groceries|shopping) list|on (?:your|the) way(?: home| back)?|at home|on hand|in stock',
+  '(?:for )?(?:today|tonight|tomorrow)',
   // Recipe questions
   '(?:what|which|how)(?: [a-z]+)? (?:can|could|should|shall|do) (?:i|we)|what(?= to )',
   '(?:find|show|give|tell|suggest)(?: me| us)?|(?:for )?(?:dinner|lunch|supper)$|for (?:breakfast|lunch|dinner|supper)',
   '(?:an? )?(?:recipes?|ideas?|something|anything)(?: that)?|(?:to )?(?:cook|make|prepare|use up|uses?)|using',
   // Statements and requests
   "(?:i|we)(?:'ve|'d|'ll|'m|'re|ve| am| are| would)?(?: like| think)?|there(?:'s|s| is| are)|let's see|let me see",
-  "(?:can|could|would|will) (?:you|i|we)|remind me|remember|(?:don'?t|do not) forget|(?:(?:ran|run|running) )?(?:out of|low on)",
+  "(?:can|could|would|will) (?:you|i|we)|remind me|remember|(?:don'?t|do not) forget",
+  '(?:(?:ran|run|running) )?(?:out of|low on)',
   "(?<!n't |not )(?:to )?(?:have|got|get|add|buy|bought|need|want|put|include|order|grab|pick(?:ed)? up)(?: me| us)?",
   "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah|xx+",
   // Adverbs and determiners

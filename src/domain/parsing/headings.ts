@@ -4,11 +4,11 @@ import type { ListLine } from './extract-item-lines';
 
 // prettier-ignore
 const HEADING_WORDS = new Set([
-  'shopping', 'shop', 'grocery', 'groceries', 'list', 'ingredient', 'ingredients', 'inventory', 'supermarket', 'to', 'buy',
+  'shopping', 'shop', 'grocery', 'groceries', 'list', 'ingredient', 'ingredients', 'inventory', 'supermarket',
   'fridge', 'freezer', 'pantry', 'cupboard', 'market', 'produce', 'dairy', 'bakery', 'frozen', 'household', 'other',
   'weekly', 'week', 'weekend', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday',
   'item', 'items', 'name', 'food', 'product', 'quantity', 'qty', 'amount', 'unit', 'units', 'serves', 'servings',
-  'notes', 'price', 'aisle', 'category', 'my', 'our', 'the', 'this', 'for',
+  'notes', 'price', 'aisle', 'category', 'my', 'our', 'the', 'this', 'for', 'to', 'buy',
 ]);
 
 /** Food groups that are an item in a plain list and a heading above a bulleted one. */

@@ -19,7 +19,7 @@ type WrittenItem = Omit<ParsedItem, 'name'>;
 const CLOVE_SPICE_PATTERN = /(?:whole )?cloves?$/i;
 const GARLIC_CLOVE_PATTERN = /\b(garlic) cloves?\b/i;
 
-/** Returns true if a line is punctuated, or has one numeral for each item ("2 tbsp lime pickle"), unlike a transcript. */
+/** Returns true if a line is punctuated or has one numeral per item ("2 tbsp lime pickle"), unlike a transcript. */
 function isWrittenLine(phrases: readonly Phrase[]): boolean {
   if (phrases.slice(0, -1).some(({ type }) => type === 'separator')) return true;
   if (phrases[0]?.type === 'filler') return false;

@@ -89,7 +89,7 @@ function readMultiplier(tokens: readonly Token[], first: AmountResult): AmountRe
   return count && createResult(removeResidue(first.value.quantity * count.value), first.value.unit, count.nextIndex);
 }
 
-/** Skips an equivalent ("1 cup (240 ml)", "200 g / 7 oz"), an upper bound ("1 kg - 2 kg") or a container ("1 kg bag"). */
+/** Skips an equivalent ("1 cup (240 ml)"), an upper bound ("1 kg - 2 kg") or a container ("1 kg bag"). */
 function skipRestatement(tokens: readonly Token[], first: AmountResult): number {
   const sizeIndex = skipRangeSeparator(tokens, skipToken(tokens, first.nextIndex, ['/']));
   const isDelimited = sizeIndex > first.nextIndex || getTokenText(tokens, sizeIndex) === '(';

@@ -34,8 +34,8 @@ const DERIVED_UNITS: [string[], UnitDefinition][] = [
 
 // prettier-ignore
 const UNIT_MODIFIERS = [
-  'extra', 'very', 'small', 'medium', 'large', 'big', 'little', 'size', 'sized', 'whole', 'full', 'thick', 'thin', 'fat',
-  'fresh', 'heaped', 'heaping', 'level', 'rounded', 'scant', 'generous', 'good', 'more',
+  'extra', 'very', 'small', 'medium', 'large', 'big', 'little', 'size', 'sized', 'whole', 'full', 'thick', 'thin',
+  'fat', 'fresh', 'heaped', 'heaping', 'level', 'rounded', 'scant', 'generous', 'good', 'more',
 ];
 
 /** Names whose first word is a unit. */

@@ -16,7 +16,8 @@ const NAMES = [
 ];
 // prettier-ignore
 const FRAGMENTS = [
-  ...NAMES, ' ', '\n', ',', '.', ':', '-', '+', '(', ')', '/', '•', 'x', '0', '1', '½', 'a', 'and', 'of', 'half', 'kg', 'cloves',
+  ...NAMES, ' ', '\n', ',', '.', ':', '-', '+', '(', ')', '/', '•', 'x', '0', '1', '½',
+  'a', 'and', 'of', 'half', 'kg', 'cloves',
 ];
 
 const amountArbitrary = fc.oneof(

@@ -109,6 +109,7 @@ describe('parseIngredientList', () => {
     'milk (oat, not soy)',
     'onion, roughly chopped',
     'garlic-infused olive oil',
+    'breaded cod',
     'can opener',
     'toilet paper',
     'jalapeño',
