@@ -28,7 +28,7 @@ export interface FunctionsOptions
   modelSecrets?: CallableOptions['secrets'];
 }
 
-export interface Functions {
+interface Functions {
   generateRecipes: CallableFunction<unknown, Promise<GenerateRecipesResponse>>;
   recognizeImages: CallableFunction<unknown, Promise<Detection[]>>;
   deleteAccount: CallableFunction<unknown, Promise<void>>;

@@ -6,7 +6,7 @@ import type { ModelReply } from './model-reply';
 import type { ValidationResult } from './parse-reply';
 
 /** Three recipe calls of about 6 s each fit in MODEL_DEADLINE_MS. */
-export const MAX_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 
 interface ModelTask<Value> {
   /** `rejectionReason` is the message of the latest rejection, or null before the first. */
@@ -14,7 +14,7 @@ interface ModelTask<Value> {
   validateReply(reply: ModelReply, isLastAttempt: boolean): ValidationResult<Value>;
 }
 
-export interface ModelTaskResult<Value> {
+interface ModelTaskResult<Value> {
   /** Null when no attempt gave a valid reply. */
   value: Value | null;
   calls: ModelCall[];

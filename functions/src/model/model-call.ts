@@ -11,7 +11,7 @@ export interface ModelCall {
   outputTokenCount: number;
 }
 
-export type TokenCounts = Pick<ModelCall, 'inputTokenCount' | 'outputTokenCount'>;
+type TokenCounts = Pick<ModelCall, 'inputTokenCount' | 'outputTokenCount'>;
 
 export function sumTokenCounts(calls: readonly TokenCounts[]): TokenCounts {
   return {

@@ -1,4 +1,4 @@
-export type EndpointFailure = `http_${number}` | 'connection_failed' | 'invalid_response';
+type EndpointFailure = `http_${number}` | 'connection_failed' | 'invalid_response';
 
 /** The endpoint returned no completion. It has no `cause`, because a response body can quote the prompt or the key. */
 export class ModelEndpointError extends Error {

@@ -1,4 +1,4 @@
-export interface KeyedQueue {
+interface KeyedQueue {
   /** Runs `task` once every earlier task with the same `key` has settled. */
   enqueueTask<Result>(key: string, task: () => Promise<Result>): Promise<Result>;
 }

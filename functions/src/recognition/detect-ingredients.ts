@@ -6,7 +6,7 @@ import { parseReply } from '../model/parse-reply';
 import { visionContentSchema, type VisionModel } from '../model/vision-model';
 import { mergeDetections } from './merge-detections';
 
-export interface DetectionResult {
+interface DetectionResult {
   /** Null when any image has no valid reply: a partial list would look complete to the user. */
   detections: Detection[] | null;
   calls: ModelCall[];

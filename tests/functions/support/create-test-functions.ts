@@ -8,7 +8,7 @@ import { createFunctions, type FunctionsOptions } from '@functions/create-functi
 import { ModelEndpointError } from '@functions/model/model-endpoint-error';
 import { createGenerationRequest, createJpegBase64, createReply, createStubRecipeModel } from './create-model-data';
 
-export const SERVER_DATE = '2027-07-15';
+const SERVER_DATE = '2027-07-15';
 export const SERVER_TIME = Date.parse(`${SERVER_DATE}T23:59:00Z`);
 
 const app = initializeApp({}, 'functions-test');

@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import type { OpenAI } from 'openai';
 import { startLoopbackServer } from './start-loopback-server';
 
-export interface ChatRequest {
+interface ChatRequest {
   /** The number of requests that the server received before this one. */
   index: number;
   path: string | undefined;

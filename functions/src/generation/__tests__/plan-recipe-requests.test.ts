@@ -101,6 +101,8 @@ describe('starred items', () => {
     ['salmon', ['lunch', 'dinner']],
     ['lemon', ['lunch', 'dinner']],
     ['avocado', ['lunch', 'dinner']],
+    ['lime juice', ['lunch', 'dinner']],
+    ['cornflakes', ['breakfast', 'snack']],
     ['banana', ['breakfast', 'snack']],
     ['dark chocolate', ['breakfast', 'snack']],
     ['oats', ['breakfast', 'snack']],

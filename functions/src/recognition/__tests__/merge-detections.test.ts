@@ -21,7 +21,7 @@ describe('mergeDetections', () => {
     expect(detections.map(({ name }) => name)).toEqual(['tomato', 'onion', 'leek']);
   });
 
-  it.each(['bleach', 'dish soap'])('drops the non-food item %p', (name) => {
+  it.each(['bleach', 'Paper towels', 'dish soap'])('drops the non-food item %p', (name) => {
     expect(mergeDetections([{ name, confidence: 'high' }])).toEqual([]);
   });
 
