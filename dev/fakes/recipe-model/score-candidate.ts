@@ -2,13 +2,13 @@ import { getListName } from '@domain/ingredients/list-name';
 import { isStaple } from '@domain/ingredients/staples';
 import { RECIPE_SET_SIZE } from '@domain/limits';
 import type { RecipeMatch } from '@domain/recipes/match-recipe';
-import { getFlavour } from '@functions/generation/get-flavour';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { GRAINS } from './data/food-groups';
 import type { FoodKey } from './data/foods';
 import type { Food } from './describe-food';
 import { TEMPLATE_SERVINGS } from './dish-template';
 import { hashRequest } from './hash-request';
+import { scoreAccompaniments } from './score-accompaniments';
 import type { Dish, RecipeOutline } from './write-recipe';
 
 export interface Candidate extends Dish {
@@ -28,9 +28,6 @@ const WEIGHTS = {
   repeatedKind: -7,
   singleFood: -20,
   mostlyMissing: -10,
-  accompaniment: -40,
-  unsuitedToAccompaniment: -20,
-  mismatchedAccompaniment: -25,
 };
 
 const BASE_FOOD_KEYS = new Set<FoodKey | null>([...GRAINS, 'pasta', 'noodle', 'potato', 'tinned tomato']);
@@ -52,12 +49,9 @@ function isMissingTitleFood(food: Food, outline: RecipeOutline): boolean {
 /** True if the pantry supplies more than a garnish: a food of the title, of an essential slot, or a required one. */
 export function featuresPantry({ template, assignments, outline }: Candidate, request: RecipeRequest): boolean {
   return assignments.some(({ food, slotName }) => {
+    if (isStaple(food.name)) return false;
     if (slotName === null || request.requiredNames.includes(food.name)) return true;
-    return (
-      food.stock !== null &&
-      !isStaple(food.name) &&
-      (isInTitle(food, outline) || template.slots[slotName]?.fallbacks !== undefined)
-    );
+    return food.stock !== null && (isInTitle(food, outline) || template.slots[slotName]?.fallbacks !== undefined);
   });
 }
 
@@ -65,9 +59,7 @@ export function scoreCandidate(
   { template, assignments, servings, outline, match }: Candidate,
   request: RecipeRequest,
 ): number {
-  const accompaniments = assignments.filter(({ slotName }) => slotName === null);
   const latestTitles = request.excludedTitles.slice(-RECIPE_SET_SIZE);
-  const flavour = template.isSweet ? 'sweet' : 'savoury';
   return (
     WEIGHTS.requestedStyle * Number(template.styles.includes(request.dishStyle)) +
     WEIGHTS.requestedMealType * Number(template.mealTypes.includes(request.mealType)) +
@@ -81,8 +73,6 @@ export function scoreCandidate(
     WEIGHTS.singleFood *
       Number(assignments.filter(({ food, slotName }) => slotName !== null && !isStaple(food.name)).length === 1) +
     WEIGHTS.mostlyMissing * Number(match.missingCount > match.usedCount) +
-    WEIGHTS.accompaniment * accompaniments.length +
-    WEIGHTS.unsuitedToAccompaniment * Number(accompaniments.length > 0 && !template.suitsAccompaniments) +
-    WEIGHTS.mismatchedAccompaniment * accompaniments.filter(({ food }) => getFlavour(food.name) !== flavour).length
+    scoreAccompaniments({ template, assignments, servings })
   );
 }

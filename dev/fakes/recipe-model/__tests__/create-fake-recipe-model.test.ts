@@ -90,15 +90,21 @@ describe('createFakeRecipeModel, through the planner and validation', () => {
     },
   );
 
-  it('uses banana only in unseasoned sweet dishes', async () => {
+  it.each(['banana', 'cupcake'])('uses %s only in unseasoned sweet dishes', async (sweetName) => {
     const recipes = await generateSet('onion, carrots, stock, milk', {
-      pantry: [createRequestItem('banana', { starred: true })],
+      pantry: [createRequestItem(sweetName, { starred: true })],
     });
 
     const nameLists = recipes.map(({ ingredients }) => ingredients.map(({ name }) => name));
-    const companionNames = nameLists.filter((names) => names.includes('banana')).flat();
+    const companionNames = nameLists.filter((names) => names.includes(sweetName)).flat();
     expect(companionNames).toContain('milk');
     expect(companionNames).not.toContain('black pepper');
+  });
+
+  it('returns six recipes when a staple is starred', async () => {
+    const pantry = [createRequestItem('rock salt', { starred: true })];
+
+    expect(await generateSet('egg, onion, tomato, pasta', { pantry })).toHaveLength(RECIPE_SET_SIZE);
   });
 
   it('uses no metric unit for an imperial profile', async () => {

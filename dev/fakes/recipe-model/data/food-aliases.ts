@@ -4,6 +4,7 @@ const ALIASES_BY_KEY: readonly [FoodKey | null, readonly string[]][] = [
   // Cooking these like their parent would be silly or unsafe. Vegetables and fruit need a row or an alias of their own.
   [null, ['vegetable', 'fruit', 'truffle', 'elderberry', 'rowan berry', 'sloe', 'ham hock', 'mung bean', 'silken tofu', 'ice']],
   [null, ['lasagne sheet', 'cannelloni', 'habanero', 'scotch bonnet', 'ghost pepper', 'bhut jolokia', 'carolina reaper']],
+  [null, ['fish stock', 'fish stock cube', 'lobster stock', 'prawn stock', 'seafood stock', 'shellfish stock']],
   ['vegetable', ['chayote', 'jerusalem artichoke', 'kohlrabi', 'marrow']],
   ['fruit', ['dragon fruit', 'guava', 'kiwi', 'melon', 'papaya', 'persimmon', 'pineapple', 'watermelon']],
   ['orange', ['grapefruit', 'mandarin', 'pomelo']],
@@ -18,6 +19,8 @@ const ALIASES_BY_KEY: readonly [FoodKey | null, readonly string[]][] = [
   ['meat', ['beef joint', 'beef shin', 'braising steak', 'brisket', 'ox cheek', 'oxtail', 'short rib']],
   ['meat', ['lamb shank', 'lamb shoulder', 'mutton', 'pork belly', 'pork knuckle', 'pork rib', 'pork shoulder']],
   ['sausage', ['beef sausage', 'chicken sausage', 'lamb sausage', 'merguez', 'vegan sausage', 'vegetarian sausage']],
+  ['ham', ['cooked turkey']],
+  ['tree nut', ['nut']],
   ['salami', ['pepperoni']],
   ['tempeh', ['quorn', 'seitan']],
   ['tuna', ['tinned salmon']],

@@ -75,7 +75,7 @@ export const PASTA_AND_RICE_DISHES: readonly DishTemplate[] = [
     },
     steps: [
       'Boil the {pasta} in plenty of water for {pasta:minutes} minutes. Keep a cupful of the cooking water, then drain.',
-      'Meanwhile, heat the {oil} in a wide pan. [Fry the {meat,vegetables} for {meat,vegetables:minutes} minutes, until cooked through.] [Add the {garlic,greens} and cook for 2 minutes.]',
+      'Meanwhile, heat the {oil} in a wide pan. [Fry the {meat,vegetables} for {meat,vegetables:minutes} minutes, stirring, until cooked through.] [Add the {garlic,greens} and cook for 2 minutes.]',
       'Toss in the {pasta,sauce,cheese} with enough of the cooking water to make it glossy.',
       'Season well[, add a squeeze of {citrus}] and serve[ with the {herb} on top].',
     ],

@@ -25,6 +25,7 @@ export const SALADS: readonly DishTemplate[] = [
     styles: ['salad'],
     mealTypes: ['lunch', 'snack'],
     minutes: 10,
+    suitsAccompaniments: true,
     title: '{protein,vegetables,cheese,onion,herb:modifier} salad',
     slots: {
       protein: { accepts: [...CANNED_PULSES, 'cooked chicken', 'tuna', 'tinned tuna', 'sardine', 'smoked salmon'] },
@@ -134,7 +135,7 @@ export const SALADS: readonly DishTemplate[] = [
     },
     steps: [
       COOK_GRAIN,
-      'Meanwhile, heat the {oil} in a frying pan. [Fry the {protein} for {protein:minutes} minutes, until golden and cooked through, then set aside.]',
+      'Meanwhile, heat the {oil} in a frying pan. [Fry the {protein} for {protein:minutes} minutes, until cooked through, then set aside.]',
       'Fry the {vegetables}[ with the {spices}] for {vegetables:minutes} minutes, until tender, and season.',
       'Spoon the {grain} into bowls and top with the {protein,vegetables,topping,cheese}. [Add a spoonful of the {sauce}.] [Finish with a squeeze of {citrus}.]',
     ],

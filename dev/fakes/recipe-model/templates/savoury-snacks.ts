@@ -12,10 +12,10 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
     title: '{vegetables,cheese,herb:modifier} fritters',
     slots: {
       vegetables: {
-        accepts: ['courgette', 'sweetcorn', 'carrot', 'pea', 'spinach', 'parsnip', 'beetroot', 'cabbage', 'potato'],
+        accepts: ['courgette', 'sweetcorn', 'carrot', 'pea', 'spinach', 'cabbage'],
         fallbacks: ['sweetcorn', 'courgette'],
         portion: [180, 'g'],
-        preparation: 'Chop the {} finely, or grate if firm, and squeeze dry.',
+        preparation: 'Finely chop the {} and squeeze dry.',
       },
       cheese: { accepts: ['feta', 'cheese', 'parmesan'], scale: 0.75 },
       eggs: { ...EGGS, portion: [2] },
@@ -84,7 +84,7 @@ export const SAVOURY_SNACKS: readonly DishTemplate[] = [
         ],
         fallbacks: [],
       },
-      spices: { accepts: ['paprika', 'cumin', 'rosemary', 'thyme', 'harissa', 'spice'] },
+      spices: { accepts: ['paprika', 'cumin', 'rosemary', 'thyme', 'harissa'] },
       cheese: { accepts: ['parmesan'] },
       dip: { accepts: ['yoghurt', 'soured cream', 'mayonnaise', 'tahini'] },
       oil: OIL,

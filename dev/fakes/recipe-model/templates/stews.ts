@@ -66,7 +66,7 @@ export const STEWS: readonly DishTemplate[] = [
     styles: ['curry'],
     mealTypes: ['dinner', 'lunch'],
     minutes: 35,
-    title: '{lentils,greens,tomatoes:modifier} dal',
+    title: '{lentils,greens,tomatoes,onion:modifier} dal',
     slots: {
       lentils: { accepts: ['lentil'], fallbacks: ['red lentil'] },
       greens: GREENS,
@@ -152,7 +152,7 @@ export const STEWS: readonly DishTemplate[] = [
     title: 'Slow-braised {meat} with {vegetables}',
     slots: {
       meat: {
-        accepts: ['beef', 'lamb', 'pork', 'meat', 'poultry'],
+        accepts: ['lamb', 'meat', 'poultry'],
         fallbacks: [],
         scale: 1.3,
         preparation: 'Cut the {} into large pieces.',

@@ -67,7 +67,7 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     title: '{fruit,flavouring:modifier} smoothie',
     slots: {
       fruit: {
-        accepts: [...BERRIES, 'banana', 'mango', 'peach', 'nectarine', 'cherry', 'pear', 'fruit'],
+        accepts: [...BERRIES, 'banana', 'mango', 'peach', 'nectarine', 'cherry', 'pear'],
         fallbacks: ['banana', 'raspberry'],
         maxCount: 2,
         scale: 1.5,
@@ -138,19 +138,20 @@ export const SWEET_BREAKFASTS: readonly DishTemplate[] = [
     mealTypes: ['breakfast', 'snack'],
     isSweet: true,
     minutes: 15,
-    title: 'Warm {fruit,spice:modifier} compote[ with {yoghurt}]',
+    title: '{fruit,spice:modifier} compote[ with {yoghurt}]',
     slots: {
       fruit: { accepts: [...BAKING_FRUITS, ...BERRIES, 'rhubarb'], fallbacks: [], maxCount: 2, scale: 2 },
       sugar: { accepts: [...SYRUPS, 'sugar'], fallbacks: ['sugar'], scale: 2 },
       spice: SWEET_SPICE,
       yoghurt: { accepts: YOGHURTS, scale: 2 },
       crunch: { accepts: ['granola', ...NUTS_AND_SEEDS] },
+      thickener: { accepts: ['cornflour', 'gelatine'] },
       water: { ...WATER, portion: [3, 'tbsp'] },
     },
     steps: [
       'Put the {fruit,sugar,spice,water} in a small saucepan.',
       'Cover and simmer gently for 8 minutes, until soft and juicy.',
-      'Take off the heat and cool for 2 minutes.',
+      '[Dissolve the {thickener} in a splash of water and stir it in for 1 minute.] Take off the heat and cool a little, or chill for a thicker set.',
       'Spoon into bowls[ and top with the {yoghurt,crunch}].',
     ],
   },
