@@ -12,7 +12,6 @@ import { getFoodState, type FoodState } from './get-food-state';
 import type { NutritionRow, PortionWeights } from './nutrition-row';
 
 interface UsdaFood {
-  usdaId: string;
   per100Grams: Nutrition;
   portionWeights: PortionWeights;
 }
@@ -27,9 +26,9 @@ interface StateTable {
 
 function indexRows(rows: readonly NutritionRow[]): RowIndex {
   return new Map(
-    rows.map(([catalogName, usdaId, kcal, protein_g, carbs_g, fat_g, portionWeights]) => [
+    rows.map(([catalogName, , kcal, protein_g, carbs_g, fat_g, portionWeights]) => [
       catalogName,
-      { usdaId, per100Grams: { kcal, protein_g, carbs_g, fat_g }, portionWeights },
+      { per100Grams: { kcal, protein_g, carbs_g, fat_g }, portionWeights },
     ]),
   );
 }

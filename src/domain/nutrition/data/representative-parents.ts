@@ -5,7 +5,7 @@
 export const REPRESENTATIVE_PARENTS: ReadonlySet<string> = new Set([
   'apple', 'bagel', 'barley', 'blue cheese', 'brown sugar', 'cabbage', 'carrot', 'cauliflower', 'cherry', 'cherry tomato',
   'crab', 'endive', 'flour', 'grape', 'green bean', 'green olive', 'honey', 'hot sauce', 'jam', 'kale', 'lemon', 'lentil',
-  'lettuce', 'mandarin', 'miso', 'orange', 'paprika', 'pasta', 'peach', 'pear', 'pesto', 'potato', 'prawn', 'red wine',
+  'lettuce', 'mandarin', 'miso', 'mushroom', 'orange', 'paprika', 'pasta', 'peach', 'pear', 'pesto', 'potato', 'prawn', 'red wine',
   'rice', 'salami', 'salmon', 'salt', 'soy sauce', 'squash', 'stock', 'stock cube', 'sugar', 'sweet potato', 'trout',
   'vinegar', 'water', 'white bean', 'white wine', 'wine vinegar',
 ]);
