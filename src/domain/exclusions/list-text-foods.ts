@@ -41,3 +41,11 @@ export const listStepFoods = memoizeByKey((step): readonly QualifiedFood[] => {
   const verbSegments = new Set(segments.filter(isVerb));
   return qualifyFoods(segments).filter((food) => isIngredientMention(food) && !verbSegments.has(food.segment));
 });
+
+export function listLastWordForms({ segment }: QualifiedFood): readonly string[] {
+  return segment.tokens.at(-1)?.forms ?? [];
+}
+
+export function endsWithWord(food: QualifiedFood, words: readonly string[]): boolean {
+  return listLastWordForms(food).some((form) => words.includes(form));
+}

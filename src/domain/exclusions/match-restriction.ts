@@ -60,6 +60,8 @@ function isSourceOf(name: string, trait: Trait): boolean {
   return !isCarbohydrateFlag(trait) && getIngredient(name).traits.has(trait);
 }
 
+const getTokens = memoizeByKey(tokenizeText);
+
 function includesPhrase(tokens: readonly Token[], phrase: readonly Token[]): boolean {
   return tokens.some((_, firstIndex) =>
     phrase.every(({ forms }, offset) => tokens[firstIndex + offset]?.forms.some((form) => forms.includes(form))),
@@ -76,6 +78,6 @@ export function matchesRestriction({ foods, texts }: MatchTarget, restriction: s
   const { terms, literalPhrases } = PATTERN_GETTERS[kind](restriction);
   return (
     terms.some((term) => foods.some((food) => matchesTerm(food, term, kind))) ||
-    literalPhrases.some((phrase) => texts.some((text) => includesPhrase(tokenizeText(text), phrase)))
+    literalPhrases.some((phrase) => texts.some((text) => includesPhrase(getTokens(text), phrase)))
   );
 }

@@ -6,9 +6,11 @@ import { segmentText, type Segment } from './segment-text';
 export interface NameAnalysis {
   segments: readonly Segment[];
   foods: readonly QualifiedFood[];
-  /** True if the name has at least one food and no unknown word. */
+  /** True if `foods` is not empty and accounts for everything that the name can denote. */
   isKnown: boolean;
 }
+
+const DRIED_FOOD_NAMES = ['pasta', 'noodle', 'rice noodle', 'lentil', 'spice', 'seed', 'bay leaf'];
 
 /** Returns the name of the entry that `descriptor` and `food` spell together, if that entry includes `food`. */
 function findCombinedName(descriptor: Segment, food: Segment): string | undefined {
@@ -34,11 +36,35 @@ function mergeDetachedDescriptor(segments: readonly Segment[]): readonly Segment
   return segments;
 }
 
+/** "Dried" makes a different product of a mango, but not of spaghetti. */
+function classifyDriedDescriptor(segments: readonly Segment[]): readonly Segment[] {
+  const isUsuallyDried = segments.every(
+    ({ kind, name }) =>
+      kind !== 'food' || DRIED_FOOD_NAMES.some((driedName) => getIngredient(name).lineage.includes(driedName)),
+  );
+  return segments.map((segment) =>
+    isUsuallyDried && segment.name === 'dried' ? { ...segment, kind: 'variety' } : segment,
+  );
+}
+
+/** True for "whole or almond milk" and "cow's or oat milk": the shared last word is a food with further traits. */
+function hasImpliedAlternative(segments: readonly Segment[], foods: readonly QualifiedFood[]): boolean {
+  const traits = new Set(foods.flatMap((food) => food.traits));
+  return segments.some((segment, index) => {
+    const isModifier = segment.kind !== 'food' || getIngredient(segment.name).category === 'meat';
+    if (!isModifier || segments[index + 1]?.name !== 'or') return false;
+    const alternative = segments.slice(index + 2, index + 4).find(({ kind }) => kind !== 'qualifier');
+    const [impliedFood] = qualifyFoods(segmentText(alternative?.tokens.at(-1)?.word ?? ''));
+    return impliedFood?.traits.some((trait) => !traits.has(trait)) ?? false;
+  });
+}
+
 /** Analyses the name of one pantry item or recipe ingredient. */
 export const analyzeName = memoizeByKey((name): NameAnalysis => {
-  const segments = mergeDetachedDescriptor(segmentText(name.replace(/\s+/g, ' ')));
+  const segments = classifyDriedDescriptor(mergeDetachedDescriptor(segmentText(name.replace(/\s+/g, ' '))));
   const foods = qualifyFoods(segments);
-  return { segments, foods, isKnown: foods.length > 0 && segments.every((segment) => segment.kind !== 'unknown') };
+  const hasUnknownWord = segments.some((segment) => segment.kind === 'unknown');
+  return { segments, foods, isKnown: foods.length > 0 && !hasUnknownWord && !hasImpliedAlternative(segments, foods) };
 });
 
 /** Returns the last food of the first noun phrase: the croissant in "almond croissant with jam". */

@@ -11,7 +11,6 @@ export interface QualifiedFood {
   clearedTraits: readonly Trait[];
 }
 
-const MEAT_SUBSTITUTE_ALLERGENS: readonly Trait[] = ['soy', 'gluten'];
 /** Foods, with their varieties, that have no free-from version: a "nut-free almond cake" still names almonds. */
 const UNQUALIFIABLE_NAMES = new Set([
   'tree nut',
@@ -30,8 +29,9 @@ function hasFood(segments: readonly Segment[]): boolean {
   return segments.some((segment) => segment.kind === 'food');
 }
 
-function startsNounPhrase(segment: Segment, previousSegment: Segment | undefined): boolean {
+function startsNounPhrase(segment: Segment, previousSegment?: Segment, nextSegment?: Segment): boolean {
   if (!previousSegment || segment.startsClause || NOUN_PHRASE_STARTERS.has(segment.name)) return true;
+  if (previousSegment.kind === 'qualifier' && segment.name === 'and') return nextSegment?.kind !== 'qualifier';
   const endsFoodRun = previousSegment.kind === 'food' && segment.kind !== 'food' && segment.kind !== 'product';
   return endsFoodRun || segment.kind === 'connector' || segment.kind === 'unknown';
 }
@@ -39,7 +39,7 @@ function startsNounPhrase(segment: Segment, previousSegment: Segment | undefined
 function splitNounPhrases(segments: readonly Segment[]): Segment[][] {
   const nounPhrases: Segment[][] = [];
   segments.forEach((segment, index) => {
-    if (startsNounPhrase(segment, segments[index - 1])) nounPhrases.push([]);
+    if (startsNounPhrase(segment, segments[index - 1], segments[index + 1])) nounPhrases.push([]);
     nounPhrases.at(-1)?.push(segment);
   });
   return nounPhrases;
@@ -55,14 +55,23 @@ function isQualifierOnly(segments: readonly Segment[]): boolean {
  */
 function listQualifierScopes(segments: readonly Segment[]): (readonly Segment[])[] {
   const nounPhrases = splitNounPhrases(segments).filter((nounPhrase) => !isQualifierOnly(nounPhrase));
-  return nounPhrases.length === 1 ? [segments] : nounPhrases.filter(hasFood);
+  const firstKind = nounPhrases[0]?.[0]?.kind;
+  const isSingleName = nounPhrases.length === 1 && firstKind !== 'connector' && firstKind !== 'unknown';
+  return isSingleName ? [segments] : nounPhrases.filter(hasFood);
+}
+
+/** Returns the allergens of the usual plant version of `ingredient`: vegan pepperoni is made of soy and wheat. */
+function listSubstituteAllergens(ingredient: Ingredient, traitsToClear: readonly Trait[]): Trait[] {
+  if (isMeatOrSeafood(ingredient) && traitsToClear.includes('meat')) return ['soy', 'gluten'];
+  const isDairy = ingredient.category === 'dairy' || ingredient.category === 'cheese';
+  return isDairy && traitsToClear.includes('milk') ? ['soy', 'tree_nut'] : [];
 }
 
 export function qualifyFood(segment: Segment, traitsToClear: readonly Trait[]): QualifiedFood {
   const ingredient = getIngredient(segment.name);
   const isQualifiable = !ingredient.lineage.some((name) => UNQUALIFIABLE_NAMES.has(name));
   const isCleared = (trait: Trait): boolean => isQualifiable && traitsToClear.includes(trait);
-  const substituteAllergens = isMeatOrSeafood(ingredient) && isCleared('meat') ? MEAT_SUBSTITUTE_ALLERGENS : [];
+  const substituteAllergens = listSubstituteAllergens(ingredient, traitsToClear);
   return {
     ingredient,
     segment,

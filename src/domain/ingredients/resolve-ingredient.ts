@@ -41,8 +41,16 @@ function formatName(analysis: NameAnalysis): string {
   );
 }
 
+function hasOverlappingFoods({ segments }: NameAnalysis): boolean {
+  return segments.some((segment, index) => segment.startIndex < (segments[index - 1]?.endIndex ?? 0));
+}
+
 function serializeMeaning(analysis: NameAnalysis): string {
-  return JSON.stringify([formatName(analysis), analysis.foods.map((food) => [food.ingredient.name, food.traits])]);
+  return JSON.stringify([
+    analysis.isKnown,
+    formatName(analysis),
+    analysis.foods.map((food) => [food.ingredient.name, food.traits]),
+  ]);
 }
 
 /**
@@ -54,6 +62,7 @@ export const getCanonicalName = memoizeByKey((name): string => {
   const rewrittenName = formatName(analysis);
   const isRewritable =
     analysis.isKnown &&
+    !hasOverlappingFoods(analysis) &&
     rewrittenName.length <= MAX_NAME_LENGTH &&
     serializeMeaning(analyzeName(rewrittenName)) === serializeMeaning(analysis);
   return isRewritable ? rewrittenName : name.trim().replace(/\s+/g, ' ').toLowerCase();

@@ -12,9 +12,10 @@ function findSoleIngredient({ segments, foods, isKnown }: NameAnalysis): Ingredi
 
 /** Returns the canonical name without variety descriptors, so that any courgette satisfies "yellow courgettes". */
 export const getMatchName = memoizeByKey((ingredientName): string => {
-  const analysis = analyzeName(ingredientName);
+  const canonicalName = getCanonicalName(ingredientName);
+  const analysis = analyzeName(canonicalName);
   const ingredient = findSoleIngredient(analysis);
-  if (!ingredient) return getCanonicalName(ingredientName);
+  if (!ingredient) return canonicalName;
   return joinSegments([
     ...analysis.segments.filter(({ kind }) => kind === 'qualifier'),
     ...analysis.segments.filter(({ kind, name }) => name === ingredient.name || kind === 'product'),
@@ -23,7 +24,7 @@ export const getMatchName = memoizeByKey((ingredientName): string => {
 
 /** Returns every getMatchName value that the pantry item satisfies, most specific first. */
 export const listSatisfiedNames = memoizeByKey((pantryName): readonly string[] => {
-  const analysis = analyzeName(pantryName);
+  const analysis = analyzeName(getCanonicalName(pantryName));
   const ingredient = findSoleIngredient(analysis);
   if (!ingredient || !isPlainFood(analysis)) return [getMatchName(pantryName)];
 

@@ -12,7 +12,7 @@ export interface Segment extends Term {
   startsClause: boolean;
 }
 
-const AMOUNT_PATTERN = /^x?[\d⁄]+(?:x|g|kg|mg|ml|cl|l|oz|lbs?|cm|mm|in|pk)?$/;
+const AMOUNT_PATTERN = /^x?[\d⁄]+(?:x|g|kg|mg|ml|cl|l|oz|lbs?|cm|mm|in|pk|%fat)?$/;
 
 function createUnindexedTerm(text: string, token: Token): Term {
   const name = text.slice(token.startIndex, token.endIndex).toLowerCase();
@@ -61,16 +61,18 @@ function findAnimalPartTerm(segment: Segment): Term | null {
   return productWord ? { kind: 'product', name: productWord } : null;
 }
 
-/** "steak" alone is beef, but in "tuna steak" and "steak of tuna" it only describes the tuna. */
-function classifyAnimalPart(segment: Segment, index: number, segments: readonly Segment[]): Segment {
-  const partTerm = findAnimalPartTerm(segment);
-  if (!partTerm) return segment;
-  const followsAnimal = !segment.startsClause && isAnimalSegment(segments[index - 1]);
-  const precedesAnimal = segments[index + 1]?.name === 'of' && isAnimalSegment(segments[index + 2]);
-  return followsAnimal || precedesAnimal ? { ...segment, ...partTerm } : segment;
+/** "Steak" alone is beef, but in "tuna loin steak" and "steak of tuna" it only describes the tuna. */
+function classifyAnimalParts(segments: readonly Segment[]): Segment[] {
+  let followsAnimal = false;
+  return segments.map((segment, index) => {
+    const precedesAnimal = segments[index + 1]?.name === 'of' && isAnimalSegment(segments[index + 2]);
+    const partTerm = (followsAnimal && !segment.startsClause) || precedesAnimal ? findAnimalPartTerm(segment) : null;
+    followsAnimal = partTerm !== null || isAnimalSegment(segment);
+    return partTerm ? { ...segment, ...partTerm } : segment;
+  });
 }
 
 /** Splits `text` into terms by whole words, longest phrase first, in time linear in its length. */
 export function segmentText(text: string): Segment[] {
-  return matchPhrases(text).map(classifyAnimalPart);
+  return classifyAnimalParts(matchPhrases(text));
 }

@@ -13,10 +13,11 @@ export interface Token {
 }
 
 // A word is any run of non-separators, so that other scripts and emoji become unknown words instead of vanishing.
-const WORD_PATTERN = /&|[^\s!-&(-/:-@[-_{-~\u2010-\u2015“”«»…•·®™°×]+/g;
+// "Free range" and "5% fat" are single words, so that they are not read as "egg-free" or as animal fat.
+const WORD_PATTERN = /&|free[\s-]+range|\d+ ?% ?fat\b(?![\s-]free)|[^\s!-&(-/:-@[-_{-~\u2010-\u2015“”«»…•·®™°×]+/gi;
 const WORD_SEPARATOR_PATTERN = /^(?:[ \t\u00a0"“”®™%]*|[-_\u2010\u2011] ?)$/;
-// Combining accents, apostrophes and invisible characters.
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'`‘’ʼ \u00ad\u200b-\u200f\u2060]/g;
+// Combining accents, apostrophes, invisible characters and the separator in "free range".
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'`‘’ʼ\u00ad\u200b-\u200f\u2060\s-]/g;
 const PLAIN_WORD_PATTERN = /^[a-z0-9]+$/;
 const PLAIN_PHRASE_PATTERN = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
 

@@ -1,17 +1,19 @@
-/** Forms of dish that can be made from many ingredients. In a title, they name the recipe's output. */
+/** Forms of dish that can be made from many different ingredients. In a title, they name the recipe's output. */
 export const DISH_WORDS: ReadonlySet<string> = new Set([
-  'bhaji', 'biryani', 'biscuit', 'bisque', 'blondie', 'bolognese', 'broth', 'brownie', 'burger', 'burrito', 'cake', 'candy', 'casserole',
-  'chowder', 'chutney', 'cobbler', 'coleslaw', 'compote', 'cookie', 'crepe', 'crisp', 'croquette', 'crumble', 'cupcake', 'curry', 'cutlet',
-  'dahl', 'dal', 'dhal', 'dip', 'enchilada', 'fajita', 'falafel', 'flapjack', 'fries', 'frittata', 'fritter', 'fudge', 'goulash', 'granola',
-  'gratin', 'hotcake', 'jam', 'kebab', 'kofta', 'korma', 'latte', 'loaf', 'mash', 'milkshake', 'mousse', 'muffin', 'nugget', 'omelet',
-  'omelette', 'paella', 'pakora', 'pancake', 'patty', 'pie', 'pilaf', 'pizza', 'porridge', 'pudding', 'quesadilla', 'ragu', 'risotto', 'roll',
-  'salad', 'sandwich', 'slaw', 'smoothie', 'sorbet', 'soup', 'stew', 'strudel', 'sushi', 'taco', 'tart', 'waffle', 'wrap',
+  'bhaji', 'biryani', 'biscuit', 'bisque', 'blondie', 'bolognese', 'broth', 'brownie', 'burger', 'cake', 'casserole',
+  'cheesecake', 'chowder', 'chutney', 'cobbler', 'coleslaw', 'compote', 'cookie', 'crepe', 'crisp', 'croquette',
+  'crumble', 'cupcake', 'curry', 'dahl', 'dal', 'dhal', 'dip', 'falafel', 'flapjack', 'fries', 'frittata', 'fritter',
+  'fudge', 'goulash', 'granola', 'gratin', 'hotcake', 'jam', 'kebab', 'kofta', 'korma', 'latte', 'loaf', 'mash',
+  'milkshake', 'mousse', 'muffin', 'nugget', 'omelet', 'omelette', 'paella', 'pakora', 'pancake', 'patty', 'pilaf',
+  'porridge', 'pudding', 'ragu', 'risotto', 'salad', 'slaw', 'smoothie', 'sorbet', 'soup', 'stew', 'sushi',
+  'tiramisu', 'trifle', 'waffle',
 ]);
 
-/** Dishes that are the recipe's output only if it lists a flour. Otherwise they are bought, and are ingredients. */
+/** Dishes that are the recipe's output only if it lists a flour, bread or pastry. Otherwise they are bought. */
 export const FLOUR_DISH_WORDS: ReadonlySet<string> = new Set([
-  'bagel', 'bread', 'bun', 'chapati', 'cornbread', 'cracker', 'donut', 'doughnut', 'dumpling', 'flatbread', 'focaccia', 'gnocchi', 'naan',
-  'roti', 'scone', 'shortbread', 'tortilla',
+  'bagel', 'bread', 'bun', 'burrito', 'chapati', 'cornbread', 'cracker', 'donut', 'doughnut', 'dumpling', 'enchilada',
+  'fajita', 'flatbread', 'focaccia', 'gnocchi', 'naan', 'pie', 'pizza', 'quesadilla', 'roll', 'roti', 'sandwich',
+  'scone', 'shortbread', 'strudel', 'taco', 'tart', 'tortilla', 'wrap',
 ]);
 
 /** Intermediate products of any recipe that lists a flour. */
@@ -26,13 +28,15 @@ export const NON_INGREDIENT_WORDS: ReadonlySet<string> = new Set([
   'acid', 'bone', 'color', 'colour', 'fat', 'grain', 'heart', 'rib', 'shells', 'starch', 'tissue', 'whites',
   // Adjectives
   'buffalo', 'buttery', 'caramelised', 'caramelized', 'cheesy', 'coated', 'creamy', 'crisp', 'crusted', 'glazed',
-  'marinated', 'meaty', 'nutty', 'seasoned',
+  'eggy', 'marinated', 'meaty', 'milky', 'nutty', 'seasoned',
   // Equipment and hygiene
   'cleaner', 'soap', 'stock pot',
 ]);
 
 /** Words that turn a listed food into a catalog dish, although the recipe only cooked it: "the mashed potatoes". */
-export const COOKING_PARTICIPLES: ReadonlySet<string> = new Set(['fried', 'mashed', 'pickled', 'scrambled', 'whipped']);
+export const COOKING_PARTICIPLES: ReadonlySet<string> = new Set([
+  'fried', 'mashed', 'pickled', 'scrambled', 'whipped',
+]);
 
 /** Foods that are usually verbs in a step: "toast the seeds". */
 export const USUAL_VERBS: ReadonlySet<string> = new Set([
@@ -43,7 +47,6 @@ export const USUAL_VERBS: ReadonlySet<string> = new Set([
 export const OCCASIONAL_VERBS: ReadonlySet<string> = new Set(['bread', 'cream']);
 
 /** Words after which a member of USUAL_VERBS is a noun: "serve on toast". */
-export const NOUN_MARKERS: ReadonlySet<string> = new Set(['a', 'add', 'each', 'in', 'of', 'on', 'onto', 'over', 'some', 'the', 'with']);
-
-/** In a title, the words after these name a side dish, not the recipe's output. */
-export const SIDE_DISH_MARKERS: ReadonlySet<string> = new Set(['on', 'over', 'with']);
+export const NOUN_MARKERS: ReadonlySet<string> = new Set([
+  'a', 'add', 'each', 'in', 'of', 'on', 'onto', 'over', 'some', 'the', 'with',
+]);

@@ -44,7 +44,7 @@ export const DAIRY: CatalogFamily = {
     { name: 'lactose', synonyms: ['milk sugar'], contains: ['milk'], flags: ['sugar'], location: 'pantry' },
     { name: 'lassi', contains: ['milk', 'yoghurt', 'sugar'] },
     { name: 'malted milk', synonyms: ['malted milk powder', 'horlicks', 'ovaltine', 'milo'], contains: ['milk', 'malt', 'sugar'], location: 'pantry' },
-    { name: 'milk', synonyms: ['cow milk', 'dairy milk'], allergens: ['milk'] },
+    { name: 'milk', synonyms: ['cow milk', 'dairy milk', 'milky'], allergens: ['milk'] },
     { name: 'buffalo milk', synonyms: ['water buffalo milk'], parent: 'milk' },
     { name: 'camel milk', parent: 'milk', flags: ['non_kosher_species'] },
     { name: 'donkey milk', synonyms: ['mare milk'], parent: 'milk', flags: ['non_kosher_species'] },

@@ -10,13 +10,13 @@ export const CONNECTORS: readonly string[] = [
 export const PRODUCT_DESCRIPTORS: readonly string[] = [
   // Processes
   'air-dried', 'applewood-smoked', 'artificial', 'autolysed', 'beechwood-smoked', 'cold-smoked', 'concentrated',
-  'condensed', 'cooked', 'crystalline', 'cured', 'de-oiled', 'defatted', 'degermed', 'degerminated', 'demineralised',
-  'deoiled', 'distilled', 'dried', 'dry-cured', 'enzymatically', 'esterified', 'evaporated', 'extruded', 'fermented',
-  'flavoured', 'fractionated', 'freeze-dried', 'gelatinised', 'germinated', 'hickory-smoked', 'hot-smoked',
-  'hydrogenated', 'hydrolysed', 'imitation', 'infused', 'instant', 'interesterified', 'isolated', 'lacto-fermented',
-  'micronised', 'micronized', 'modified', 'oak-smoked', 'oven-dried', 'pickled', 'popped', 'pregelatinised',
-  'preserved', 'puffed', 'reconstituted', 'rehydrated', 'salt-cured', 'scented', 'semi-dried', 'smoked', 'spray-dried',
-  'sprouted', 'sun-dried', 'sundried', 'synthetic', 'textured', 'ultrafiltered', 'wood-smoked',
+  'condensed', 'cooked', 'covered', 'crystalline', 'cured', 'de-oiled', 'defatted', 'degermed', 'degerminated',
+  'demineralised', 'deoiled', 'dipped', 'distilled', 'dried', 'dry-cured', 'enzymatically', 'esterified', 'evaporated',
+  'extruded', 'fermented', 'flavoured', 'fractionated', 'freeze-dried', 'gelatinised', 'germinated', 'hickory-smoked',
+  'hot-smoked', 'hydrogenated', 'hydrolysed', 'imitation', 'infused', 'instant', 'interesterified', 'isolated',
+  'lacto-fermented', 'micronised', 'micronized', 'modified', 'oak-smoked', 'oven-dried', 'pickled', 'popped',
+  'pregelatinised', 'preserved', 'puffed', 'reconstituted', 'rehydrated', 'salt-cured', 'scented', 'semi-dried',
+  'smoked', 'spray-dried', 'sprouted', 'sun-dried', 'sundried', 'synthetic', 'textured', 'ultrafiltered', 'wood-smoked',
   // Derived forms
   'alternative', 'anhydrous', 'aroma', 'ash', 'blend', 'brochette', 'concentrate', 'crystal', 'derivative',
   'distillate', 'essence', 'essential oil', 'extract', 'fibre', 'flavour', 'gel', 'germ', 'granule', 'grit', 'hull',
@@ -37,7 +37,7 @@ export const VARIETY_DESCRIPTORS: readonly string[] = [
   // Storage and treatment
   'acidified', 'activated', 'aged', 'alkalised', 'alkalized', 'baked', 'barbecued', 'blackened', 'bleached',
   'blistered', 'boiled', 'braised', 'brined', 'broiled', 'carbonated', 'char-grilled', 'chargrilled', 'charred',
-  'clarified', 'cultured', 'decaf', 'decaffeinated', 'deep-fried', 'deli', 'dry', 'dry-aged', 'dry-roasted', 'enriched',
+  'clarified', 'cultured', 'decaf', 'decaffeinated', 'deli', 'dry', 'dry-aged', 'dry-roasted', 'enriched',
   'fire-roasted', 'flaked', 'flame-grilled', 'fortified', 'fried', 'frozen', 'grilled', 'hard-boiled', 'hard-cooked',
   'iodised', 'iodized', 'iqf', 'jarred', 'leftover', 'mature', 'matured', 'milled', 'oven-roasted', 'pan-fried',
   'parboiled', 'pearled', 'poached', 'polished', 'quick-frozen', 'refined', 'refrigerated', 'rendered', 'ripened',
@@ -45,10 +45,10 @@ export const VARIETY_DESCRIPTORS: readonly string[] = [
   'steamed', 'stewed', 'stir-fried', 'tinned', 'unbleached', 'uncoated', 'unrefined', 'unsalted', 'unsmoked',
   'unsweetened', 'vintage',
   // Composition
-  'diet', 'fat-free', 'fat-reduced', 'full-fat', 'half-fat', 'high-fibre', 'high-oleic', 'high-protein', 'lite',
-  'low-calorie', 'low-fat', 'low-moisture', 'low-salt', 'low-sodium', 'low-sugar', 'no added salt', 'no added sugar',
-  'no sugar added', 'no-salt-added', 'part-skim', 'reduced-fat', 'reduced-salt', 'reduced-sodium', 'reduced-sugar',
-  'salt-free', 'semi-skimmed', 'skimmed', 'sodium-free', 'wholegrain',
+  'diet', 'fat-free', 'fat-reduced', 'full-fat', 'half-fat', 'high-fat', 'high-fibre', 'high-oleic', 'high-protein',
+  'lite', 'low-calorie', 'low-fat', 'low-moisture', 'low-salt', 'low-sodium', 'low-sugar', 'lower-fat', 'no added salt',
+  'no added sugar', 'no sugar added', 'no-salt-added', 'part-skim', 'reduced-fat', 'reduced-salt', 'reduced-sodium',
+  'reduced-sugar', 'salt-free', 'semi-skimmed', 'skimmed', 'sodium-free', 'wholegrain',
   // Taste and texture
   'acidic', 'aquatic', 'autumn', 'baby', 'bitter', 'bittersweet', 'bold', 'botanical', 'briny', 'chunky', 'citrusy',
   'crunchy', 'curly', 'dwarf', 'earthy', 'field', 'fiery', 'firm', 'flat', 'floral', 'floury', 'forest', 'freshwater',
@@ -103,7 +103,7 @@ export const IGNORED_DESCRIPTORS: readonly string[] = [
   'trimmed', 'unblanched', 'undrained', 'unfiltered', 'unhulled', 'unpeeled', 'unpitted', 'unprocessed', 'unroasted',
   'unshelled', 'untoasted', 'untrimmed', 'unwashed', 'warmed', 'washed', 'whipped', 'whisked', 'wilted', 'zested',
   // Size and shape
-  'big', 'bite', 'bite-size', 'bitesize', 'centimeter', 'centimetre', 'cm', 'coarse', 'colossal', 'crosswise',
+  'big', 'bite-size', 'bite-sized', 'bitesize', 'centimeter', 'centimetre', 'cm', 'coarse', 'colossal', 'crosswise',
   'diagonal', 'diagonally', 'double', 'egg-sized', 'extra', 'family', 'fine', 'full', 'half', 'inch', 'individual',
   'inner', 'jumbo', 'large', 'larger', 'lengthways', 'lengthwise', 'little', 'long', 'medium', 'mid', 'miniature', 'mm',
   'narrow', 'outer', 'oval', 'paper-thin', 'pea-sized', 'petite', 'quarter', 'round', 'semi', 'shaped', 'short',

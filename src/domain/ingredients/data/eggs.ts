@@ -8,7 +8,7 @@ export const EGGS: CatalogFamily = {
   entries: [
     { name: 'albumen', synonyms: ['albumin', 'ovalbumin', 'egg albumen', 'egg albumin'], contains: ['egg'], location: 'pantry', isCountable: false },
     { name: 'century egg', synonyms: ['thousand year egg'], contains: ['egg'] },
-    { name: 'egg', synonyms: ['egg free range', 'hen egg', 'chicken egg'], allergens: ['egg'], provides: ['egg yolk', 'egg white', 'egg wash'] },
+    { name: 'egg', synonyms: ['hen egg', 'chicken egg', 'eggy'], allergens: ['egg'], provides: ['egg yolk', 'egg white', 'egg wash'] },
     { name: 'bantam egg', synonyms: ['pullet egg'], parent: 'egg' },
     { name: 'duck egg', parent: 'egg' },
     { name: 'goose egg', parent: 'egg' },

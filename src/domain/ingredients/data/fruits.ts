@@ -100,7 +100,7 @@ export const FRUITS: CatalogFamily = {
     { name: 'citron', synonyms: ["buddha's hand", 'cedrat'], parent: 'citrus fruit', emoji: '🍋' },
     { name: 'grapefruit', parent: 'citrus fruit', flags: ['sugar'], isCountable: false },
     { name: 'kumquat', synonyms: ['cumquat'], parent: 'citrus fruit', flags: ['sugar'] },
-    { name: 'lemon', parent: 'citrus fruit', provides: ['lemon juice', 'lemon zest'], emoji: '🍋' },
+    { name: 'lemon', synonyms: ['lemony'], parent: 'citrus fruit', provides: ['lemon juice', 'lemon zest'], emoji: '🍋' },
     { name: 'meyer lemon', parent: 'lemon' },
     { name: 'lime', parent: 'citrus fruit', provides: ['lime juice', 'lime zest'], emoji: '🍋' },
     { name: 'finger lime', parent: 'lime' },

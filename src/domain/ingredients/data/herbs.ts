@@ -68,7 +68,7 @@ export const HERBS: CatalogFamily = {
     { name: 'marshmallow root', synonyms: ['mallow'], parent: 'herb' },
     { name: 'meadowsweet', parent: 'herb' },
     { name: 'milk thistle', synonyms: ['thistle'], parent: 'herb' },
-    { name: 'mint', parent: 'herb', provides: ['dried mint'] },
+    { name: 'mint', synonyms: ['minted', 'minty'], parent: 'herb', provides: ['dried mint'] },
     { name: 'apple mint', parent: 'mint' },
     { name: 'chocolate mint', parent: 'mint' },
     { name: 'peppermint', parent: 'mint' },

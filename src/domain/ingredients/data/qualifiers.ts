@@ -7,9 +7,20 @@ interface Qualifier {
 }
 
 const MEAT_TRAITS: readonly Trait[] = ['meat', 'pork', 'blood', 'unspecified_animal', 'non_kosher_species'];
-const NON_VEGETARIAN_TRAITS: readonly Trait[] = [...MEAT_TRAITS, 'fish', 'crustacean', 'mollusc', 'insect', 'animal_rennet'];
+const NON_VEGETARIAN_TRAITS: readonly Trait[] = [
+  ...MEAT_TRAITS,
+  'fish',
+  'crustacean',
+  'mollusc',
+  'insect',
+  'animal_rennet',
+];
 
-function createAbsenceQualifier(words: readonly [string, ...string[]], clears: readonly Trait[], otherSynonyms: readonly string[] = []): Qualifier {
+function createAbsenceQualifier(
+  words: readonly [string, ...string[]],
+  clears: readonly Trait[],
+  otherSynonyms: readonly string[] = [],
+): Qualifier {
   const synonyms = words.flatMap((word) => [`${word} free`, `no ${word}`, `without ${word}`, `free from ${word}`]);
   return { name: `${words[0]}-free`, synonyms: [...synonyms, ...otherSynonyms], clears };
 }
