@@ -18,6 +18,7 @@ export type AppErrorCode =
   | 'recognition_quota_exceeded'
   | 'invalid_request'
   | 'model_unavailable'
+  | 'no_usable_items'
   | 'no_valid_recipes'
   | 'image_unreadable'
   | 'share_failed'
@@ -39,4 +40,8 @@ export class AppError extends Error {
     this.code = code;
     this.resetsAt = options.resetsAt ?? null;
   }
+}
+
+export function hasErrorCode(error: unknown, code: AppErrorCode): boolean {
+  return error instanceof AppError && error.code === code;
 }

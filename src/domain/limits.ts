@@ -29,3 +29,7 @@ export const DAILY_RECOGNITION_LIMIT = 30;
 export const MAX_REROLL_COUNT = 3;
 export const DAILY_PICK_EXCLUSION_DAYS = 7;
 export const RECENTLY_COOKED_DAYS = 14;
+/** An item is marked "Use soon" from this many days before its use-by date. */
+export const USE_SOON_DAYS = 2;
+
+export const MIN_PASSWORD_LENGTH = 8;

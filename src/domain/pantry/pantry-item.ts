@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { quantitySchema, unitSchema } from '@domain/quantities/amount';
-import { nameSchema, syncedRecordSchema, timestampSchema } from '@domain/records/record-fields';
+import { nameSchema, syncedRecordSchema, timestampSchema, type Draft } from '@domain/records/record-fields';
 
 export const LOCATIONS = ['fridge', 'pantry', 'freezer', 'market'] as const;
 export type PantryLocation = (typeof LOCATIONS)[number];
@@ -23,6 +23,13 @@ export const pantryItemSchema = syncedRecordSchema.extend({
   useByDate: z.iso.date().nullable().default(null),
 });
 export type PantryItem = z.infer<typeof pantryItemSchema>;
+export type PantryDraft = Draft<PantryItem>;
+
+/** Writes that must be applied together. */
+export interface PantryChange {
+  savedItems: PantryDraft[];
+  deletedIds: string[];
+}
 
 /** The fields of a pantry item that recipe matching reads, on the device and on the server. */
 export const stockItemSchema = pantryItemSchema.pick({

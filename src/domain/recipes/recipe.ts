@@ -9,7 +9,7 @@ import {
   MIN_SERVINGS,
 } from '@domain/limits';
 import { DIETS } from '@domain/profile/profile';
-import { quantitySchema, unitSchema } from '@domain/quantities/amount';
+import { quantitySchema, unitSchema, type Amount } from '@domain/quantities/amount';
 import { nameSchema, syncedRecordSchema, timestampSchema } from '@domain/records/record-fields';
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
@@ -67,3 +67,7 @@ export const recipeSchema = syncedRecordSchema.extend({
   favourite: z.boolean(),
 });
 export type Recipe = z.infer<typeof recipeSchema>;
+
+export function getIngredientAmount({ qty, unit }: Pick<RecipeIngredient, 'qty' | 'unit'>): Amount {
+  return { quantity: qty, unit };
+}

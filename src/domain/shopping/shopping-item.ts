@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isNonFood } from '@domain/ingredients/resolve-ingredient';
 import { quantitySchema, unitSchema } from '@domain/quantities/amount';
 import { idSchema, nameSchema, syncedRecordSchema, timestampSchema } from '@domain/records/record-fields';
 
@@ -12,3 +13,7 @@ export const shoppingItemSchema = syncedRecordSchema.extend({
   addedAt: timestampSchema,
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
+
+export function canMoveToPantry(item: ShoppingItem): boolean {
+  return item.checked && !isNonFood(item.name);
+}

@@ -1,0 +1,11 @@
+import { MAX_INGREDIENT_TEXT_LENGTH } from '@domain/limits';
+import { parseIngredientList, type ParsedItem } from '@domain/parsing/parse-ingredient-list';
+
+export type ListError = 'too_long' | 'no_items';
+
+/** Parses a typed, pasted or spoken list, or returns why it is refused. */
+export function readItemList(text: string): { items: ParsedItem[]; error: ListError | null } {
+  if (text.length > MAX_INGREDIENT_TEXT_LENGTH) return { items: [], error: 'too_long' };
+  const items = parseIngredientList(text);
+  return { items, error: items.length === 0 ? 'no_items' : null };
+}
