@@ -1,0 +1,34 @@
+import type { UserSession } from '@application/session/user-session';
+import { listProfileTerms } from '@domain/profile/build-profile';
+import type { Diet, Hemisphere, UnitSystem } from '@domain/profile/profile';
+import type { TermKind } from '@domain/profile/profile-record';
+
+export type Setting =
+  { kind: 'diet'; value: Diet } | { kind: 'hemisphere'; value: Hemisphere } | { kind: 'units'; value: UnitSystem };
+
+export function saveSetting({ recordStore }: UserSession, setting: Setting): Promise<void> {
+  return recordStore.saveRecords('profile', [{ id: setting.kind, ...setting }]);
+}
+
+/** Adds one record for each of `terms` that the list of `kind` does not contain. */
+export function addProfileTerms(session: UserSession, kind: TermKind, terms: readonly string[]): Promise<void> {
+  const existingTerms = listProfileTerms(session.recordStore.getState().records.profile, kind);
+  const drafts = terms
+    .filter((term) => !existingTerms.includes(term))
+    .map((value) => ({ id: session.dependencies.createId(), kind, value }));
+  return session.recordStore.saveRecords('profile', drafts);
+}
+
+export function removeProfileTerm({ recordStore }: UserSession, kind: TermKind, term: string): Promise<void> {
+  const records = recordStore
+    .getState()
+    .records.profile.filter((record) => record.kind === kind && record.value === term);
+  return recordStore.deleteRecords(
+    'profile',
+    records.map((record) => record.id),
+  );
+}
+
+export function completeOnboarding({ recordStore }: UserSession): Promise<void> {
+  return recordStore.saveRecords('profile', [{ id: 'onboardingCompleted', kind: 'onboardingCompleted', value: true }]);
+}
