@@ -1,0 +1,27 @@
+export const cookModeText = {
+  leave: 'Leave cook mode',
+  stop: 'Stop cooking',
+  allIngredients: 'All ingredients',
+  formatStep: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
+  nextStep: 'Next step',
+  formatResume: (title: string) => `Resume cooking ${title}`,
+  stopWarning: {
+    title: 'Stop cooking?',
+    message: 'Your place in the recipe and its timers will be cleared.',
+    confirm: 'Stop cooking',
+    cancel: 'Keep cooking',
+  },
+  timer: {
+    start: 'Start timer',
+    pause: 'Pause',
+    resume: 'Resume',
+    reset: 'Reset timer',
+    finished: "Time's up",
+    dismiss: 'Dismiss',
+    formatStatus: (stepNumber: number, status: string) => `Step ${stepNumber} · ${status}`,
+    formatAlert: (stepNumber: number) => `The timer for step ${stepNumber} has finished.`,
+    notificationsInexact: 'Timer alerts can arrive late until you allow alarms.',
+    allowAlarms: 'Allow',
+    notificationsOff: 'Notifications are off, so keep Sprigpot open to be alerted.',
+  },
+};

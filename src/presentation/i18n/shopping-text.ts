@@ -1,0 +1,30 @@
+import type { ShoppingSection } from '@domain/shopping/shopping-lines';
+
+export const shoppingText = {
+  title: 'Shopping',
+  formatSummary: (count: number) => (count === 0 ? 'All done' : `${count} to buy`),
+  emptyTitle: 'Nothing to buy',
+  emptyMessage: 'Add an item above, or tap "Add missing to list" on a recipe.',
+  addField: 'Add an item',
+  clearChecked: 'Clear checked',
+  cleared: 'Checked items cleared',
+  moveToPantry: 'Move to pantry',
+  formatMoveToPantry: (name: string) => `Move to pantry: ${name}`,
+  moveAllToPantry: 'Move all to pantry',
+  moved: 'Moved to your pantry',
+  formatNotMoved: (reason: string) => `Not everything could be moved. ${reason}`,
+  send: 'Send list via WhatsApp',
+  sections: {
+    produce: 'Fruit and vegetables',
+    bakery: 'Bakery',
+    meat_and_fish: 'Meat and fish',
+    chilled: 'Dairy, eggs and chilled',
+    frozen: 'Frozen',
+    cupboard: 'Food cupboard',
+    seasoning: 'Herbs and spices',
+    drinks: 'Drinks',
+    household: 'Household',
+    other: 'Other',
+    checked: 'Checked',
+  } satisfies Record<ShoppingSection['id'], string>,
+};
