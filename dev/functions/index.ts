@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { onCall } from 'firebase-functions/v2/https';
 import { createFunctions } from '@functions/create-functions';
 import { createDevModels } from './create-dev-models';
 
@@ -6,3 +7,6 @@ export const { generateRecipes, recognizeImages, deleteAccount } = createFunctio
   app: initializeApp(),
   ...createDevModels(process.env),
 });
+
+/** Tells the dev entry of the app whether to display its stand-in notice. */
+export const getDevStatus = onCall(() => ({ usesFakeModels: !process.env.MODEL_BASE_URL }));
