@@ -4,6 +4,11 @@ import { createTestFunctions, rejectWithEndpointError, SERVER_TIME } from './sup
 const NEXT_DATE = '2027-07-16';
 const NEXT_UTC_MIDNIGHT = Date.parse(`${NEXT_DATE}T00:00:00Z`);
 
+async function listErrorCodes(calls: Promise<unknown>[]) {
+  const results = await Promise.allSettled(calls);
+  return results.flatMap((result) => (result.status === 'rejected' ? [result.reason.code] : []));
+}
+
 describe('daily quotas', () => {
   it('allows the 40th generation and rejects the 41st with the reset time', async () => {
     const recipeModel = createStubRecipeModel();
@@ -67,21 +72,20 @@ describe('daily quotas', () => {
   it('allows exactly 40 of 60 concurrent generations', async () => {
     const backend = createTestFunctions();
 
-    const results = await Promise.allSettled(Array.from({ length: 60 }, () => backend.generateRecipes()));
+    const errorCodes = await listErrorCodes(Array.from({ length: 60 }, () => backend.generateRecipes()));
 
-    const errorCodes = results.flatMap((result) => (result.status === 'rejected' ? [result.reason.code] : []));
     expect(errorCodes).toEqual(Array(20).fill('resource-exhausted'));
     expect(await backend.getUsage()).toEqual({ generationCount: 40 });
   });
 
-  it('gives the last generation to only one of two concurrent instances', async () => {
-    const firstInstance = createTestFunctions();
-    const secondInstance = createTestFunctions({}, firstInstance.userId);
-    await firstInstance.setUsage({ generationCount: 39 });
+  it('gives the last generation to only one of four concurrent instances', async () => {
+    const backend = createTestFunctions();
+    await backend.setUsage({ generationCount: 39 });
+    const instances = Array.from({ length: 4 }, () => createTestFunctions({}, backend.userId));
 
-    const results = await Promise.allSettled([firstInstance.generateRecipes(), secondInstance.generateRecipes()]);
+    const errorCodes = await listErrorCodes(instances.map((instance) => instance.generateRecipes()));
 
-    expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
-    expect(await firstInstance.getUsage()).toEqual({ generationCount: 40 });
+    expect(errorCodes).toEqual(Array(3).fill('resource-exhausted'));
+    expect(await backend.getUsage()).toEqual({ generationCount: 40 });
   });
 });
