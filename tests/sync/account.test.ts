@@ -1,9 +1,3 @@
-/**
- * Selects the React Native build of the SDK, which listens over WebChannel as a phone does. The emulator intermittently
- * corrupts the Node build's gRPC stream: https://github.com/firebase/firebase-tools/issues/8654
- *
- * @jest-environment-options {"customExportConditions": ["react-native"]}
- */
 import { describe, expect, it } from '@jest/globals';
 import { createCredentials } from '@tests/support/backend/emulator-backend';
 import { createPantryItem, createRecipe } from '@tests/support/create-records';

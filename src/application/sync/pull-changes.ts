@@ -3,7 +3,7 @@ import type { CollectionReplica } from './collection-replica';
 import { waitForBackoff } from './timers';
 
 /** `syncedAt` is a write's request time, so concurrent writes can commit slightly out of `syncedAt` order. */
-export const CURSOR_OVERLAP_MS = 5000;
+const CURSOR_OVERLAP_MS = 5000;
 
 /**
  * Runs one listener until it fails, a snapshot cannot be saved, or `signal` aborts.

@@ -6,7 +6,7 @@ import { awaitResponse, waitForBackoff } from './timers';
 
 export const MAX_CONCURRENT_PUSHES = 8;
 
-export interface PendingWrite {
+interface PendingWrite {
   /** The record's storage key. */
   key: string;
   replica: CollectionReplica;

@@ -11,7 +11,7 @@ export interface RecordEntry {
   isPending: boolean;
 }
 
-export interface StoredCollection {
+interface StoredCollection {
   entries: Map<string, RecordEntry>;
   unreadableIds: Set<string>;
   /** The greatest `syncedAt` that has been saved. Null: the device's copy is incomplete, and is fetched whole. */

@@ -9,7 +9,7 @@ import { awaitResponse, startTimer } from './timers';
 
 export const FLUSH_TIMEOUT_MS = 4000;
 
-export interface SyncEngine {
+interface SyncEngine {
   pullRecord(collection: CollectionName, id: string): Promise<void>;
   /** Retries every pending write at once. Resolves within FLUSH_TIMEOUT_MS with the number still pending. */
   flushPendingWrites(): Promise<number>;

@@ -1,5 +1,5 @@
 /** Runs `task` after every earlier task has settled, and settles as `task` does. */
-export type EnqueueTask = (task: () => Promise<void> | void) => Promise<void>;
+type EnqueueTask = (task: () => Promise<void> | void) => Promise<void>;
 
 export function createTaskQueue(): EnqueueTask {
   let lastTask = Promise.resolve();

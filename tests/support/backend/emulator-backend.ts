@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp } from 'firebase/app';
 import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -7,6 +6,7 @@ import type { Credentials } from '@application/ports/auth-gateway';
 import { createFirebaseAdapters } from '@infrastructure/firebase/create-firebase-adapters';
 import { createFirebaseServices } from '@infrastructure/firebase/create-firebase-services';
 import firebaseConfig from '../../../firebase.test.json';
+import { deleteAppAfterRequests, serializeRequests } from './serialize-requests';
 
 export const EMULATOR_HOST = '127.0.0.1';
 export const EMULATOR_PROJECT_ID = 'demo-sprigpot-test';
@@ -28,9 +28,7 @@ export function createEmulatorBackend(requestGoogleIdToken: () => Promise<string
   connectFirestoreEmulator(services.firestore, EMULATOR_HOST, EMULATORS.firestore.port);
   connectFunctionsEmulator(services.functions, EMULATOR_HOST, EMULATORS.functions.port);
 
-  return {
-    ...createFirebaseAdapters(services, requestGoogleIdToken),
-    services,
-    dispose: () => deleteApp(services.app),
-  };
+  const adapters = createFirebaseAdapters(services, requestGoogleIdToken);
+  const remoteRecordStore = serializeRequests(adapters.remoteRecordStore);
+  return { ...adapters, remoteRecordStore, services, dispose: () => deleteAppAfterRequests(services.app) };
 }

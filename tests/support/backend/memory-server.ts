@@ -8,7 +8,7 @@ import { AppError } from '@domain/app-error';
 import type { CollectionName, RecordTypes } from '@domain/records/collections';
 
 /** `hanging` holds requests and snapshots until the mode changes. `failing` rejects requests and ends listeners. */
-export type ClientMode = 'available' | 'hanging' | 'failing';
+type ClientMode = 'available' | 'hanging' | 'failing';
 
 export interface MemoryClient extends RemoteRecordStore {
   setMode(mode: ClientMode): void;
