@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { inMemoryPersistence } from 'firebase/auth';
 import type { Credentials } from '@application/ports/auth-gateway';
+import { connectEmulators } from '@dev/connect-emulators';
 import { createFirebaseAdapters } from '@infrastructure/firebase/create-firebase-adapters';
 import { createFirebaseServices } from '@infrastructure/firebase/create-firebase-services';
 import firebaseConfig from '../../../firebase.test.json';
@@ -24,9 +23,7 @@ export function createCredentials(): Credentials {
 export function createEmulatorBackend(requestGoogleIdToken: () => Promise<string | null> = async () => null) {
   const options = { projectId: EMULATOR_PROJECT_ID, apiKey: 'test-api-key' };
   const services = createFirebaseServices(options, inMemoryPersistence, randomUUID());
-  connectAuthEmulator(services.auth, `http://${EMULATOR_HOST}:${EMULATORS.auth.port}`, { disableWarnings: true });
-  connectFirestoreEmulator(services.firestore, EMULATOR_HOST, EMULATORS.firestore.port);
-  connectFunctionsEmulator(services.functions, EMULATOR_HOST, EMULATORS.functions.port);
+  connectEmulators(services, EMULATOR_HOST, EMULATORS);
 
   const adapters = createFirebaseAdapters(services, requestGoogleIdToken);
   const remoteRecordStore = serializeRequests(adapters.remoteRecordStore);
