@@ -23,6 +23,7 @@ const shareGateway: ShareGateway = {
     link.download = fileName;
     link.click();
   },
+  deleteSharedFiles: () => undefined,
 };
 
 /** Stand-ins for the device features that a browser lacks. */

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { onCall } from 'firebase-functions/v2/https';
 import { createFunctions } from '@functions/create-functions';
-import { createDevModels } from './create-dev-models';
+import { createDevModels, usesFakeModels } from './create-dev-models';
 
 export const { generateRecipes, recognizeImages, deleteAccount } = createFunctions({
   app: initializeApp(),
@@ -9,4 +9,4 @@ export const { generateRecipes, recognizeImages, deleteAccount } = createFunctio
 });
 
 /** Tells the dev entry of the app whether to display its stand-in notice. */
-export const getDevStatus = onCall(() => ({ usesFakeModels: !process.env.MODEL_BASE_URL }));
+export const getDevStatus = onCall(() => ({ usesFakeModels: usesFakeModels(process.env) }));

@@ -8,7 +8,7 @@ import { readLastUser, writeLastUser } from './last-user';
 import { openSession, type SessionHandle } from './open-session';
 import type { ReadonlyStore, UserSession } from './user-session';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; session: UserSession }

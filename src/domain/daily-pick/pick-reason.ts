@@ -1,6 +1,4 @@
-import { isInSeason } from '@domain/ingredients/seasons';
-import { getMonthNumber } from '@domain/local-date';
-import { getFreshness } from '@domain/pantry/freshness';
+import { getFreshness, isSeasonalItem } from '@domain/pantry/freshness';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import type { Hemisphere } from '@domain/profile/profile';
 import type { RecipeMatch } from '@domain/recipes/match-recipe';
@@ -23,7 +21,7 @@ export function getPickReason(match: RecipeMatch<PantryItem>, today: string, hem
   const saleItem = match.usedItems.find((item) => item.onSale);
   if (saleItem) return { kind: 'sale', item: saleItem };
 
-  const seasonalItem = match.usedItems.find((item) => isInSeason(item.name, getMonthNumber(today), hemisphere));
+  const seasonalItem = match.usedItems.find((item) => isSeasonalItem(item, today, hemisphere));
   if (seasonalItem) return { kind: 'season', item: seasonalItem };
 
   return { kind: match.missingCount === 0 ? 'nothing_missing' : 'variety' };

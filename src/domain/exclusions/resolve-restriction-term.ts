@@ -1,7 +1,7 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
 import type { Ingredient } from '@domain/ingredients/ingredient';
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
-import { searchIngredients } from '@domain/ingredients/search-ingredients';
+import { suggestCorrections } from '@domain/ingredients/search-ingredients';
 import { normalizePhrase } from '@domain/ingredients/tokenize-text';
 import { GROUP_WORDS } from './data/group-words';
 
@@ -59,7 +59,7 @@ export function splitRestrictionList(text: string): string[] {
 }
 
 function listSuggestions(text: string): string[] {
-  const similarNames = searchIngredients(text, MAX_SUGGESTION_COUNT).map(({ label }) => label);
+  const similarNames = suggestCorrections(text, MAX_SUGGESTION_COUNT).map(({ label }) => label);
   const mentionedNames = analyzeName(text).foods.map(({ ingredient }) => ingredient.name);
   return [...new Set([...similarNames, ...mentionedNames])].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -62,16 +62,29 @@ function findMisspelledRows(queryKey: string): SearchRow[] {
     .map(({ row }) => row);
 }
 
-/** Returns at most `maxCount` distinct foods for autocomplete: prefix matches first, then near misspellings. */
-export function searchIngredients(query: string, maxCount: number): SearchResult[] {
+function collectResults(
+  query: string,
+  maxCount: number,
+  rowFinders: ((queryKey: string) => SearchRow[])[],
+): SearchResult[] {
   const queryKey = normalizePhrase(query);
   if (queryKey === '' || queryKey.length > MAX_NAME_LENGTH) return [];
   const labelsByName = new Map<string, string>();
-  for (const findRows of [findPrefixRows, findMisspelledRows]) {
+  for (const findRows of rowFinders) {
     if (labelsByName.size >= maxCount) break;
     for (const { entryName, label } of findRows(queryKey)) {
       if (!labelsByName.has(entryName)) labelsByName.set(entryName, label);
     }
   }
   return [...labelsByName].slice(0, maxCount).map(([name, label]) => ({ label, ingredient: getIngredient(name) }));
+}
+
+/** Returns at most `maxCount` distinct foods for a name that is being typed: prefix matches, then near misspellings. */
+export function searchIngredients(query: string, maxCount: number): SearchResult[] {
+  return collectResults(query, maxCount, [findPrefixRows, findMisspelledRows]);
+}
+
+/** Returns at most `maxCount` distinct foods for a complete name that is unknown: near misspellings first. */
+export function suggestCorrections(name: string, maxCount: number): SearchResult[] {
+  return collectResults(name, maxCount, [findMisspelledRows, findPrefixRows]);
 }

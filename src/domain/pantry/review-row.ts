@@ -2,6 +2,7 @@ import type { Confidence } from '@domain/api/recognize-images';
 import { getCanonicalName } from '@domain/ingredients/resolve-ingredient';
 import { parseAmount } from '@domain/parsing/parse-amount';
 import { formatExactAmount } from '@domain/quantities/format-amount';
+import { getDefaultLocation } from './pantry-draft';
 import type { PantryDraft, PantryLocation } from './pantry-item';
 import { planAdditions, type SaveOutcome } from './plan-pantry-changes';
 
@@ -29,9 +30,12 @@ export function updateRowItem(row: ReviewRow, fields: Partial<PantryDraft>): Rev
   return { ...row, item: { ...row.item, ...fields } };
 }
 
-/** The confidence applied to the recognised name, so renaming removes it. */
+/** Removes the confidence, which applied to the previous name. A default location follows the new name. */
 export function renameRow(row: ReviewRow, displayName: string): ReviewRow {
-  return { ...updateRowItem(row, { displayName, name: getCanonicalName(displayName) }), confidence: null };
+  const { item } = row;
+  const location =
+    item.location === getDefaultLocation(item) ? getDefaultLocation({ ...item, displayName }) : item.location;
+  return { ...updateRowItem(row, { displayName, name: getCanonicalName(displayName), location }), confidence: null };
 }
 
 export function setRowAmount(row: ReviewRow, amountText: string): ReviewRow {

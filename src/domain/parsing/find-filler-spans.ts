@@ -21,6 +21,7 @@ const FILLERS = [
   "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah|xx+",
   // Adverbs and determiners
   'also|as well(?: as)?|too|then|so|just|only|still|maybe|actually|left|the|my|our|etc',
+  "(?<!n't |not )like",
   'about|around|roughly(?! [a-z]+ed\\b)|approx(?:imately)?|at least|nearly|almost',
   // Amounts without a number
   '(?:more|extra) for [a-z]+|(?:juice|zest)(?: and (?:juice|zest))? (?:of|from)',

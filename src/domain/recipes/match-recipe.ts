@@ -86,7 +86,9 @@ export function matchRecipeToPantry<Item extends StockItem>(
   const matches = ingredients.map((ingredient) => matchIngredient(ingredient, context, remainingStock));
   const usedItems = [...new Set(matches.flatMap((match) => (match.status === 'staple' ? [] : match.pantryItems)))];
   const missingIngredients = matches.filter((match) => match.status === 'missing').map((match) => match.ingredient);
-  const seasonalIngredients = ingredients.filter(({ name }) => isInSeason(name, month, profile.hemisphere));
+  const seasonalIngredients = ingredients.filter(
+    ({ name, unit }) => unit !== 'can' && isInSeason(name, month, profile.hemisphere),
+  );
   const preferredTerms = profile.preferred.filter((term) =>
     ingredients.some(({ name }) => satisfiesIngredient(name, term)),
   );

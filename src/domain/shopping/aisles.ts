@@ -32,7 +32,7 @@ const AISLES_BY_CATEGORY: Record<IngredientCategory, Aisle> = {
   condiment: 'cupboard',
   baking: 'cupboard',
   sweet: 'cupboard',
-  prepared: 'cupboard',
+  prepared: 'chilled',
   herb: 'seasoning',
   spice: 'seasoning',
   drink: 'drinks',
@@ -41,11 +41,14 @@ const AISLES_BY_CATEGORY: Record<IngredientCategory, Aisle> = {
 
 export function getAisle({ name, unit }: Pick<ShoppingItem, 'name' | 'unit'>): Aisle {
   const entry = { displayName: name, unit };
-  if (getDefaultLocation(entry) === 'freezer') return 'frozen';
+  const location = getDefaultLocation(entry);
+  if (location === 'freezer') return 'frozen';
 
   const ingredient = resolveIngredient(name);
   if (ingredient === null) return 'other';
-  const aisle = AISLES_BY_CATEGORY[ingredient.category];
-  const isFreshAisle = aisle === 'produce' || aisle === 'meat_and_fish' || aisle === 'chilled';
-  return isFreshAisle && isPreserved(entry) ? 'cupboard' : aisle;
+  const { category, lineage } = ingredient;
+  const aisle = AISLES_BY_CATEGORY[category];
+  if (aisle === 'produce') return isPreserved(entry) || lineage.includes('dried fruit') ? 'cupboard' : aisle;
+  const isRefrigeratedAisle = aisle === 'meat_and_fish' || aisle === 'chilled';
+  return isRefrigeratedAisle && location === 'pantry' ? 'cupboard' : aisle;
 }

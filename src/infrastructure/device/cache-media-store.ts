@@ -1,25 +1,19 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import type { MediaStore } from '@application/ports/media-store';
+import { createCacheFile, deleteCacheDirectory } from './cache-files';
 
-function getDirectory(): Directory {
-  return new Directory(Paths.cache, 'recognition-photos');
-}
+const DIRECTORY_NAME = 'recognition-photos';
 
 export const cacheMediaStore: MediaStore = {
   async put(image) {
-    const directory = getDirectory();
-    directory.create({ idempotent: true });
     const id = randomUUID();
-    const file = new File(directory, `${id}.jpg`);
+    const file = createCacheFile(DIRECTORY_NAME, `${id}.jpg`);
     await file.write(image.base64, { encoding: 'base64' });
     return { id, uri: file.uri };
   },
   async get(ref) {
     return { base64: await new File(ref.uri).base64() };
   },
-  clear() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
-  },
+  clear: () => deleteCacheDirectory(DIRECTORY_NAME),
 };

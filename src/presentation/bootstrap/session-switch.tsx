@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { AppDependencies } from '@application/ports/app-dependencies';
+import { clearTemporaryData } from '@application/session/clear-temporary-data';
 import type { SessionStore } from '@application/session/session-store';
 import { hideNotice, showErrorNotice } from '@presentation/base/notices/notice-store';
 import { Screen } from '@presentation/base/widgets/screen';
@@ -23,9 +24,8 @@ export function SessionSwitch({ dependencies, sessionStore }: SessionSwitchProps
   useEffect(() => {
     if (status !== 'loading') hideSplashScreen();
     if (status === 'signedOut') {
-      // Both can name the previous user's food or recipes.
       hideNotice();
-      dependencies.notificationScheduler.cancelAll().catch(showErrorNotice);
+      clearTemporaryData(dependencies).catch(showErrorNotice);
     }
   }, [status, dependencies]);
 

@@ -60,6 +60,6 @@ export const pantryText = {
     inOneWeek: 'In a week',
     pickDate: 'Pick a date',
     formatEstimate: (date: string) =>
-      `Without a date, we'll remind you around ${formatShortDate(date)}. That is only an estimate: check the food and its label.`,
+      `Without a date, it is marked "Use soon" as ${formatShortDate(date)} nears. That is only a reminder: check the food and its label.`,
   },
 };

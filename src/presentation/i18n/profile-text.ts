@@ -75,7 +75,6 @@ export const profileText = {
   } satisfies Record<TermKind, { title: string; hint: string; field: string }>,
   formatRemoveTerm: (term: string) => `Remove ${term}`,
   formatUnknownTerm: (term: string) => `We don't know "${term}". If you keep it, only those exact words are matched.`,
-  formatSuggestion: (term: string) => `Did you mean ${term}?`,
   formatKeepTerm: (term: string) => `Keep "${term}"`,
   tooManyTerms: `This list holds up to ${MAX_PROFILE_TERM_COUNT} foods. Remove one first.`,
   units: 'Units',

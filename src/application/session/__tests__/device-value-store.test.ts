@@ -1,4 +1,3 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
 import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/support/backend/memory-device';
 import { createMemoryServer, type MemoryServer } from '@tests/support/backend/memory-server';
 import { createRecipe } from '@tests/support/create-records';

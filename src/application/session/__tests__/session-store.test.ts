@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { FLUSH_TIMEOUT_MS } from '@application/sync/sync-engine';
 import { AppError } from '@domain/app-error';
 import { FORMAT_VERSION } from '@domain/records/collections';

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import * as fc from 'fast-check';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/support/backend/memory-device';

@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/support/backend/memory-device';
 import { createMemoryServer, type MemoryServer } from '@tests/support/backend/memory-server';
 import { createPantryItem, createShoppingItem, TEST_TIME } from '@tests/support/create-records';

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { requestGoogleIdToken } from '../google-id-token';
 
 const mockPrompt = jest.fn<() => Promise<object>>();

@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { createNetworkMonitor } from '../network-monitor';
 

@@ -1,4 +1,3 @@
-import { afterAll, beforeEach, expect, it, jest } from '@jest/globals';
 import { CALLABLE_TIMEOUT_MS } from '@domain/limits';
 import { createEmulatorBackend } from '@tests/support/backend/emulator-backend';
 

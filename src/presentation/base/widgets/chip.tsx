@@ -18,7 +18,7 @@ export function Pill({ label, isSelected = false, trailingIcon }: PillProps): Re
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Row gap="xs" style={[styles.pill, isSelected && styles.selectedPill]}>
-      <AppText variant="bodyStrong" color={color}>
+      <AppText variant="captionStrong" color={color}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={ICON_SIZES.small} color={color} />}

@@ -6,7 +6,7 @@ import { SPACING } from '../theme/tokens';
 import { CardRow, getRowPosition, type RowPosition } from './card';
 import { SectionLabel } from './section';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   label: string;
   items: readonly Item[];
 }

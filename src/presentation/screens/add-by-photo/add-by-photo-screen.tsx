@@ -6,7 +6,6 @@ import { useAction } from '@presentation/base/hooks/use-action';
 import { Sheet } from '@presentation/base/sheets/sheet';
 import { CONTROL_HEIGHT } from '@presentation/base/theme/tokens';
 import { AppText } from '@presentation/base/widgets/app-text';
-import { BackButton } from '@presentation/navigation/back-button';
 import { Banner } from '@presentation/base/widgets/banner';
 import { Button } from '@presentation/base/widgets/button';
 import { Row } from '@presentation/base/widgets/layout';
@@ -15,13 +14,14 @@ import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@presentation/ba
 import { addItemsText } from '@presentation/i18n/add-items-text';
 import { commonText } from '@presentation/i18n/common-text';
 import { getErrorMessage } from '@presentation/i18n/error-text';
+import { BackButton } from '@presentation/navigation/back-button';
 import type { RootScreenProps } from '@presentation/navigation/routes';
 import { AddItemsSheet } from '@presentation/screens/add-items/add-items-sheet';
 import { ReviewPage } from '@presentation/screens/add-items/review/review-page';
 import { useIsOnline, useSession } from '@presentation/session/session-context';
 import { CameraPanel } from './camera-panel';
-import { usePhotos } from './use-photos';
 import { PhotoThumbnails } from './photo-thumbnails';
+import { usePhotos } from './use-photos';
 
 const photoText = addItemsText.photo;
 

@@ -1,9 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo, type ReactElement } from 'react';
 import { toggleStar } from '@application/pantry/pantry-actions';
-import { isInSeason } from '@domain/ingredients/seasons';
-import { getMonthNumber } from '@domain/local-date';
-import { getFreshness } from '@domain/pantry/freshness';
+import { getFreshness, isSeasonalItem } from '@domain/pantry/freshness';
 import { getItemWarning } from '@domain/pantry/item-warning';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import type { Hemisphere } from '@domain/profile/profile';
@@ -23,11 +21,10 @@ import { deleteItemWithUndo } from './delete-item-with-undo';
 
 function listBadges(item: PantryItem, today: string, hemisphere: Hemisphere): BadgeProps[] {
   const freshness = getFreshness(item, today);
-  const isSeasonal = item.location !== 'freezer' && isInSeason(item.name, getMonthNumber(today), hemisphere);
   const badges: (BadgeProps | false)[] = [
     freshness === 'past_date' && { label: pantryText.pastDate, tone: 'attention' },
     freshness === 'use_soon' && { label: pantryText.useSoon, tone: 'attention' },
-    isSeasonal && { label: commonText.inSeason, tone: 'positive' },
+    isSeasonalItem(item, today, hemisphere) && { label: commonText.inSeason, tone: 'positive' },
     item.onSale && { label: commonText.onSale, tone: 'attention' },
   ];
   return badges.filter((badge) => badge !== false);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { sendPurchases } from '@application/shopping/send-purchases';
 import { canMoveToPantry, type ShoppingItem } from '@domain/shopping/shopping-item';
-import { buildShoppingSections, countUncheckedLines } from '@domain/shopping/shopping-lines';
+import { buildShoppingSections, countUncheckedLines, type ShoppingSection } from '@domain/shopping/shopping-lines';
 import { useAction } from '@presentation/base/hooks/use-action';
 import { showErrorNotice } from '@presentation/base/notices/notice-store';
 import { Button } from '@presentation/base/widgets/button';
@@ -14,17 +14,18 @@ import { ShoppingAddField } from './shopping-add-field';
 import { deleteItemsWithUndo, moveItemsWithNotice } from './shopping-commands';
 import { ShoppingRow } from './shopping-row';
 
-function ShoppingList({ items }: { items: readonly ShoppingItem[] }): ReactElement {
+function ShoppingList({
+  sections,
+  movableItems,
+}: {
+  sections: ShoppingSection[];
+  movableItems: ShoppingItem[];
+}): ReactElement {
   const session = useSession();
   const move = useAction(
     (movedItems: readonly ShoppingItem[]) => moveItemsWithNotice(session, movedItems),
     showErrorNotice,
   );
-  const sections = buildShoppingSections(items).map(({ id, lines }) => ({
-    label: shoppingText.sections[id],
-    items: lines,
-  }));
-  const movableItems = items.filter(canMoveToPantry);
   const moveAllButton = (
     <Button
       variant="tonal"
@@ -35,7 +36,7 @@ function ShoppingList({ items }: { items: readonly ShoppingItem[] }): ReactEleme
   );
   return (
     <SectionList
-      sections={sections}
+      sections={sections.map(({ id, lines }) => ({ label: shoppingText.sections[id], items: lines }))}
       getKey={(line) => line.items[0].id}
       renderRow={(line) => <ShoppingRow line={line} onMoveToPantry={move.run} />}
       footer={movableItems.length > 1 ? moveAllButton : null}
@@ -48,7 +49,9 @@ export function ShoppingScreen(): ReactElement {
   const { units } = useProfile();
   const items = useRecords('shopping');
   const checkedItems = items.filter((item) => item.checked);
-  const uncheckedItems = items.filter((item) => !item.checked);
+  const sections = buildShoppingSections(items);
+  const itemsInAisleOrder = sections.flatMap(({ lines }) => lines.flatMap((line) => line.items));
+  const uncheckedItems = itemsInAisleOrder.filter((item) => !item.checked);
   const sending = useAction(() => sendPurchases(session, uncheckedItems, units), showErrorNotice);
 
   function clearCheckedItems(): void {
@@ -69,7 +72,7 @@ export function ShoppingScreen(): ReactElement {
         <ShoppingAddField />
       </ScreenHeader>
       {items.length > 0 ? (
-        <ShoppingList items={items} />
+        <ShoppingList sections={sections} movableItems={items.filter(canMoveToPantry)} />
       ) : (
         <ScreenBody>
           <MessageState emojis={['🛒']} title={shoppingText.emptyTitle} message={shoppingText.emptyMessage} />

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { AuthGateway, Credentials } from '@application/ports/auth-gateway';
 import { useAction } from '@presentation/base/hooks/use-action';
 import { AppText } from '@presentation/base/widgets/app-text';
@@ -10,7 +8,7 @@ import { Column, Row } from '@presentation/base/widgets/layout';
 import { accountText } from '@presentation/i18n/account-text';
 import { getErrorMessage } from '@presentation/i18n/error-text';
 import { CredentialFields } from './credential-fields';
-import { createAccountSchema, signInSchema } from './credential-schemas';
+import { validateEmail, validatePassword, type CredentialErrors } from './validate-credentials';
 
 type AuthRequest =
   | { kind: 'signIn' | 'createAccount'; credentials: Credentials }
@@ -32,41 +30,46 @@ function sendAuthRequest(auth: AuthGateway, request: AuthRequest): Promise<void>
 
 export function SignInForm({ auth }: { auth: AuthGateway }): ReactElement {
   const [isNewAccount, setIsNewAccount] = useState(false);
-  const { control, getValues, handleSubmit, setFocus, trigger, clearErrors } = useForm<Credentials>({
-    defaultValues: { email: '', password: '' },
-    resolver: zodResolver(isNewAccount ? createAccountSchema : signInSchema),
-  });
+  const [values, setValues] = useState<Credentials>({ email: '', password: '' });
+  const [fieldErrors, setFieldErrors] = useState<CredentialErrors>({});
   const { run, reset, isPending, error, lastInput } = useAction((request: AuthRequest) =>
     sendAuthRequest(auth, request),
   );
   const pendingKind = isPending ? lastInput?.kind : null;
   const submitKind = isNewAccount ? 'createAccount' : 'signIn';
+  const email = values.email.trim().toLowerCase();
 
-  function submitCredentials(): void {
-    void handleSubmit((credentials) => run({ kind: submitKind, credentials }))();
+  function changeField(field: keyof Credentials, text: string): void {
+    // A password manager fills both fields before the next render.
+    setValues((currentValues) => ({ ...currentValues, [field]: text }));
+    setFieldErrors((currentErrors) => ({ ...currentErrors, [field]: null }));
   }
 
-  async function requestPasswordReset(): Promise<void> {
-    clearErrors();
-    if (await trigger('email', { shouldFocus: true })) run({ kind: 'passwordReset', email: getValues('email').trim() });
+  function sendIfValid(request: AuthRequest, errors: CredentialErrors): void {
+    setFieldErrors(errors);
+    if (!errors.email && !errors.password) run(request);
+  }
+
+  function submitCredentials(): void {
+    const errors = { email: validateEmail(email), password: validatePassword(values.password, isNewAccount) };
+    sendIfValid({ kind: submitKind, credentials: { ...values, email } }, errors);
   }
 
   function toggleMode(): void {
     setIsNewAccount(!isNewAccount);
-    clearErrors();
+    setFieldErrors({});
     reset();
   }
 
   return (
     <Column>
-      <Column gap="md">
-        <CredentialFields
-          control={control}
-          isNewAccount={isNewAccount}
-          onSubmitEmail={() => setFocus('password')}
-          onSubmitPassword={submitCredentials}
-        />
-      </Column>
+      <CredentialFields
+        values={values}
+        errors={fieldErrors}
+        isNewAccount={isNewAccount}
+        onChange={changeField}
+        onSubmit={submitCredentials}
+      />
       <Row justify="flex-end">
         {!isNewAccount && (
           <Button
@@ -74,7 +77,7 @@ export function SignInForm({ auth }: { auth: AuthGateway }): ReactElement {
             label={accountText.forgotPassword}
             disabled={isPending}
             isBusy={pendingKind === 'passwordReset'}
-            onPress={requestPasswordReset}
+            onPress={() => sendIfValid({ kind: 'passwordReset', email }, { email: validateEmail(email) })}
           />
         )}
       </Row>

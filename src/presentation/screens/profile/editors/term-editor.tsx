@@ -9,6 +9,7 @@ import { Chip } from '@presentation/base/widgets/chip';
 import { ChipWrap } from '@presentation/base/widgets/chip-groups';
 import { FoodSuggestions } from '@presentation/base/widgets/food-suggestions';
 import { Column } from '@presentation/base/widgets/layout';
+import { commonText } from '@presentation/i18n/common-text';
 import { capitalize } from '@presentation/i18n/format-text';
 import { formatTerm, profileText } from '@presentation/i18n/profile-text';
 import { useSession } from '@presentation/session/session-context';
@@ -58,7 +59,7 @@ function UnresolvedTermPrompt({ input, term, suggestions }: UnresolvedTerm & { i
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
-            label={profileText.formatSuggestion(suggestion)}
+            label={commonText.formatSuggestion(suggestion)}
             onPress={() => input.replaceUnresolvedTerm(suggestion)}
           />
         ))}
