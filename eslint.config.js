@@ -28,6 +28,19 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      // tsc checks exported names; this rule misses enums behind `export *`.
+      'import/namespace': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [
+            { pattern: '@{domain,application,infrastructure,presentation,functions,dev,tests}/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc' },
+        },
+      ],
       'no-nested-ternary': 'error',
       'no-restricted-properties': [
         'error',

@@ -35,7 +35,7 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+    transform: { '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
   };
 }
 
@@ -47,7 +47,13 @@ function createNativeProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/support/native-environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     moduleNameMapper: {
       ...commonConfig.moduleNameMapper,
       '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
@@ -59,6 +65,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,functions,dev,benchmarks}/**/__tests__/*.test.ts',

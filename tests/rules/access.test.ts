@@ -1,4 +1,3 @@
-import { describe, it } from '@jest/globals';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, setDoc, Timestamp } from 'firebase/firestore';
 import { COLLECTION_NAMES } from '@domain/records/collections';

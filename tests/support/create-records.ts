@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { CookedEntry } from '@domain/cooking/cooked-entry';
+import type { DailyPick } from '@domain/daily-pick/daily-pick';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import type { Profile } from '@domain/profile/profile';
+import type { ProfileRecord } from '@domain/profile/profile-record';
 import type { Unit } from '@domain/quantities/amount';
 import type { Recipe } from '@domain/recipes/recipe';
+import type { CollectionName, RecordTypes } from '@domain/records/collections';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 
 /** Thursday 15 July 2027, 12:00 local time. Test clocks start here. */
@@ -92,4 +95,19 @@ export function createCookedEntry(overrides: Partial<CookedEntry> = {}): CookedE
     cookedAt: TEST_TIME,
     ...overrides,
   };
+}
+
+export function createDailyPick(date: string, recipe: Recipe): DailyPick {
+  return { ...createSyncedFields(), id: date, date, recipeId: recipe.id, rerolls: 0, offeredTitles: [recipe.title] };
+}
+
+export function createProfileRecord(kind: ProfileRecord['kind'], value: ProfileRecord['value']) {
+  const isTerm = kind === 'allergy' || kind === 'dislike' || kind === 'preferred';
+  return { ...createSyncedFields(), id: isTerm ? randomUUID() : kind, kind, value } as ProfileRecord;
+}
+
+export type AccountRecords = { [Name in CollectionName]?: RecordTypes[Name][] };
+
+export function withOnboardingCompleted(records: AccountRecords): AccountRecords {
+  return { ...records, profile: [createProfileRecord('onboardingCompleted', true), ...(records.profile ?? [])] };
 }

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { createCredentials } from '@tests/support/backend/emulator-backend';
 import { createPantryItem, createRecipe } from '@tests/support/create-records';
 import {

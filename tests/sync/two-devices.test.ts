@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getProfile } from '@application/profile/get-profile';
 import { isOnboardingCompleted } from '@domain/profile/build-profile';

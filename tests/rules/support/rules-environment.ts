@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { afterAll, beforeAll } from '@jest/globals';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel, type DocumentData } from 'firebase/firestore';
 import { EMULATOR_HOST, EMULATORS } from '@tests/support/backend/emulator-backend';

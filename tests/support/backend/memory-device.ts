@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import type { BackendApi } from '@application/ports/backend-api';
 import { createFakeAuthGateway, TEST_USER } from './fake-auth-gateway';
 import type { MemoryServer } from './memory-server';

@@ -10,7 +10,7 @@ import type { CollectionName, RecordTypes } from '@domain/records/collections';
 /** `hanging` holds requests and snapshots until the mode changes. `failing` rejects requests and ends listeners. */
 type ClientMode = 'available' | 'hanging' | 'failing';
 
-export interface MemoryClient extends RemoteRecordStore {
+interface MemoryClient extends RemoteRecordStore {
   setMode(mode: ClientMode): void;
 }
 

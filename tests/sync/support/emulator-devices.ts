@@ -1,4 +1,3 @@
-import { afterEach } from '@jest/globals';
 import type { Credentials } from '@application/ports/auth-gateway';
 import { createCredentials, createEmulatorBackend } from '@tests/support/backend/emulator-backend';
 import { createTestDevice, waitForState } from '@tests/support/backend/test-device';
