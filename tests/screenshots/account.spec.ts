@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openTab, pressButton, waitForText } from '../support/browser/page-actions';
 import { enterCredentials, openSeededAccount } from '../support/browser/seed-account';
-import { captureScreen, test } from './support/capture-screen';
+import { captureAboveKeyboard, captureScreen, test } from './support/capture-screen';
 import { createSampleAccount } from './support/sample-account';
 
 test('sign-in', async ({ page }) => {
@@ -9,6 +9,7 @@ test('sign-in', async ({ page }) => {
   await waitForText(page, 'Forgot password?');
   await captureScreen(page, 'sign-in');
   await enterCredentials(page, { email: 'nobody@example.com', password: 'incorrect' });
+  await captureAboveKeyboard(page, 'sign-in');
   await pressButton(page, 'Sign in');
   await waitForText(page, "don't match");
   await captureScreen(page, 'sign-in-error');
@@ -37,6 +38,7 @@ test('onboarding', async ({ page }) => {
   await pressButton(page, 'Add');
   await page.getByLabel('Add a food you love').fill('lem');
   await captureScreen(page, 'onboarding-tastes');
+  await captureAboveKeyboard(page, 'onboarding-tastes');
 });
 
 test('profile', async ({ page, context }) => {
@@ -49,6 +51,7 @@ test('profile', async ({ page, context }) => {
   await pressButton(page, 'Done');
   await pressButton(page, /^Allergies/);
   await page.getByLabel('Add another allergy').fill('gingerr');
+  await captureAboveKeyboard(page, 'profile-allergies');
   await pressButton(page, 'Add');
   await page.getByText('Keep "gingerr"').scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-allergies');

@@ -6,7 +6,14 @@ import {
   waitForText,
 } from '../support/browser/page-actions';
 import { openSeededAccount } from '../support/browser/seed-account';
-import { captureScreen, failCallable, stallCallable, stubCallable, test } from './support/capture-screen';
+import {
+  captureAboveKeyboard,
+  captureScreen,
+  failCallable,
+  stallCallable,
+  stubCallable,
+  test,
+} from './support/capture-screen';
 import { createFlaggedPantry, createSampleAccount, LONGEST_NAME } from './support/sample-account';
 
 test('pantry', async ({ page, context }) => {
@@ -32,16 +39,20 @@ test('pantry warnings', async ({ page }) => {
   await pressButton(page, /^Grandma/);
   await page.getByRole('textbox', { name: 'What is it?' }).fill('chut');
   await captureScreen(page, 'pantry-edit-unknown');
+  await captureAboveKeyboard(page, 'pantry-edit');
 });
 
 test('typing', async ({ page }) => {
   await openSeededAccount(page, createSampleAccount());
   await typeIngredients(page, `4 eggs, 1 bag spinach, 0 lemons, ${LONGEST_NAME}`);
   await captureScreen(page, 'typing');
+  await captureAboveKeyboard(page, 'typing');
   await pressButton(page, 'Review items');
   await captureScreen(page, 'review-typed');
   await pressButton(page, /^Edit Lemons/);
   await captureScreen(page, 'review-edit');
+  await page.getByLabel('Add something we missed').fill('milk');
+  await captureAboveKeyboard(page, 'review');
   await page.keyboard.press('Escape');
   await captureScreen(page, 'review-discard');
 });

@@ -11,7 +11,7 @@ export interface StockReduction {
 /** Omits items that have no quantity, or a unit that is not comparable with the recipe's. */
 export function listStockReductions(match: RecipeMatch<PantryItem>): StockReduction[] {
   return [...match.remainingStock].flatMap(([item, { quantity: remainingQuantity }]) =>
-    item.quantity === null || remainingQuantity === null
+    item.quantity === null || remainingQuantity === null || remainingQuantity >= item.quantity
       ? []
       : [{ item, usedQuantity: item.quantity - remainingQuantity, remainingQuantity }],
   );

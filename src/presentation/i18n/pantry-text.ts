@@ -30,6 +30,7 @@ export const pantryText = {
   warnings: {
     conflict: "Can't use: conflicts with your profile",
     unknown: "We don't know this food. Tap to say what it is.",
+    unknown_excluded: "We don't know this food, so recipes can't use it. Tap to say what it is.",
     non_food: 'Not food, so never used in recipes',
   },
   name: 'Name',
@@ -52,7 +53,7 @@ export const pantryText = {
     food: 'What is it?',
     foodPlaceholder: 'For example chutney',
     foodHint: 'Choose the closest food, so that we can check it against your profile. Your own name for it stays.',
-    foodUnknown: "We don't know that food either. Choose a suggestion, or leave this empty.",
+    foodUnknown: 'Choose a food that we know from the suggestions, or leave this empty.',
     useBy: 'Use by',
     noDate: 'No date',
     tomorrow: 'Tomorrow',

@@ -7,19 +7,19 @@ import { formatTerm, profileText } from './profile-text';
 const DONENESS_NOTES: Record<DonenessKind, Record<UnitSystem, string>> = {
   poultry: {
     metric: 'Cook poultry to 74 °C in the thickest part.',
-    imperial: 'Cook poultry to 165 °F in the thickest part.',
+    imperial: 'Cook poultry to 165 °F (74 °C) in the thickest part.',
   },
   minced_meat: {
     metric: 'Cook minced meat to 71 °C all the way through.',
-    imperial: 'Cook minced meat to 160 °F all the way through.',
+    imperial: 'Cook minced meat to 160 °F (71 °C) all the way through.',
   },
   pork: {
     metric: 'Cook pork to 63 °C, then rest it for 3 minutes.',
-    imperial: 'Cook pork to 145 °F, then rest it for 3 minutes.',
+    imperial: 'Cook pork to 145 °F (63 °C), then rest it for 3 minutes.',
   },
   fish: {
     metric: 'Cook fish to 63 °C in the thickest part.',
-    imperial: 'Cook fish to 145 °F in the thickest part.',
+    imperial: 'Cook fish to 145 °F (63 °C) in the thickest part.',
   },
 };
 

@@ -46,5 +46,5 @@ export function SyncIndicator(): ReactElement | null {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  indicator: { padding: SPACING.xs, backgroundColor: palette.border },
+  indicator: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg, backgroundColor: palette.border },
 }));

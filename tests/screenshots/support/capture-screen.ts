@@ -1,8 +1,11 @@
-import { test as baseTest, type Page } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 
 /** The insets of a phone with a notch, and of a small phone with only a status bar. */
 const REGULAR_INSETS = { top: 47, bottom: 34 };
 const SMALL_INSETS = { top: 20, bottom: 0 };
+/** Deferred content renders, lists measure their rows and images decode after the first frame. */
+const SETTLE_TIME_MS = 200;
+const KEYBOARD_TO_SCREEN_HEIGHT_RATIO = 0.42;
 
 export function stubCallable(page: Page, name: string, json: object, status = 200) {
   return page.route(`**/${name}`, (route) => route.fulfill({ status, json }));
@@ -42,8 +45,17 @@ function scaleText(fontScale: number) {
 
 export async function captureScreen(page: Page, name: string) {
   const { project } = test.info();
+  await page.waitForTimeout(SETTLE_TIME_MS);
   await page.evaluate(scaleText, project.metadata.fontScale);
-  // Lists measure their rows, and images decode, after the first frame.
-  await page.waitForTimeout(300);
+  await page.waitForTimeout(SETTLE_TIME_MS);
   await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+}
+
+/** Captures the area that a phone's keyboard leaves, and checks that the focused field is inside it. */
+export async function captureAboveKeyboard(page: Page, name: string) {
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_TO_SCREEN_HEIGHT_RATIO)) });
+  await captureScreen(page, `${name}-keyboard`);
+  await expect(page.locator(':focus')).toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize({ width, height });
 }

@@ -78,9 +78,9 @@ describe('catalog data', () => {
     expect(descriptors.filter((descriptor) => resolveIngredient(descriptor) !== null)).toEqual([]);
   });
 
-  it('gives every entry one emoji of Unicode 13 or older', () => {
+  it('gives every entry one emoji of Unicode 14 or older', () => {
     const newerEmojiPattern =
-      /[\u{1FA75}-\u{1FA77}\u{1FA7B}-\u{1FA7F}\u{1FA87}-\u{1FA8F}\u{1FAA9}-\u{1FAAF}\u{1FAB7}-\u{1FABF}\u{1FAC3}-\u{1FACF}\u{1FAD7}-\u{1FAFF}]/u;
+      /[\u{1FA75}-\u{1FA77}\u{1FA7B}-\u{1FA7F}\u{1FA87}-\u{1FA8F}\u{1FAA9}-\u{1FAAF}\u{1FAB7}-\u{1FABF}\u{1FAC3}-\u{1FACF}\u{1FADA}-\u{1FAFF}]/u;
     const emojis = [...new Set(entries.map((entry) => getIngredient(entry.name).emoji))];
 
     expect(

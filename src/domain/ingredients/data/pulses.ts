@@ -2,7 +2,7 @@ import type { CatalogFamily } from '../ingredient';
 
 export const PULSES: CatalogFamily = {
   category: 'pulse',
-  emoji: '🍲',
+  emoji: '🫘',
   location: 'pantry',
   isCountable: true,
   entries: [

@@ -233,7 +233,7 @@ export const VEGETABLES: CatalogFamily = {
     { name: 'vine leaf', synonyms: ['grape leaf'], parent: 'leafy green', isCountable: true },
     { name: 'water spinach', synonyms: ['morning glory', 'kangkong', 'ong choy'], parent: 'leafy green' },
     { name: 'watercress', parent: 'leafy green' },
-    { name: 'leek', parent: 'vegetable', emoji: '🧅' },
+    { name: 'leek', parent: 'vegetable', emoji: '🥬' },
     { name: 'lotus root', parent: 'vegetable', flags: ['starch'], emoji: '🍠', isCountable: false },
     { name: 'maca', parent: 'vegetable', flags: ['starch'], emoji: '🍠', location: 'pantry', isCountable: false },
     { name: 'mangetout', synonyms: ['snow pea', 'mange tout', 'pea pod'], parent: 'vegetable', contains: ['pea'], emoji: '🌱', isCountable: false },

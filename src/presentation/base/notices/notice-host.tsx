@@ -13,8 +13,8 @@ import { noticeStore, runNoticeAction, type Notice } from './notice-store';
 
 const MESSAGE_VISIBILITY_MS = 4000;
 const ACTION_VISIBILITY_MS = 7000;
-/** Clears the tab bar and the primary action above it. */
-const BOTTOM_OFFSET = 140;
+/** Clears the tab bar, the sync indicator and the primary action above them. */
+const BOTTOM_OFFSET = 156;
 
 function NoticeBar({ notice: { message, action } }: { notice: Notice }): ReactElement {
   const styles = useStyles();

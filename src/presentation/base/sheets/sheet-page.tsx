@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../widgets/app-text';
+import { FormScrollView } from '../widgets/form-scroll-view';
 import { Column } from '../widgets/layout';
 import { ScreenFooter } from '../widgets/screen';
 
@@ -18,7 +19,7 @@ export function SheetPage({ title, subtitle, footer, children }: SheetPageProps)
   useAnnouncement(title);
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.content}>
+      <FormScrollView style={styles.scroller} contentContainerStyle={styles.content}>
         <Column gap="xs">
           <AppText role="heading" variant="title">
             {title}
@@ -26,7 +27,7 @@ export function SheetPage({ title, subtitle, footer, children }: SheetPageProps)
           {subtitle ? <AppText color="textMuted">{subtitle}</AppText> : null}
         </Column>
         {children}
-      </ScrollView>
+      </FormScrollView>
       <ScreenFooter>{footer}</ScreenFooter>
     </>
   );

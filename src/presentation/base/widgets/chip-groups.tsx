@@ -53,7 +53,7 @@ export function RadioChips<Value>({
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

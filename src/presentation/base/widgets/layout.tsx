@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/tokens';
 
-interface LayoutProps extends ViewProps {
+interface LayoutProps extends ComponentProps<typeof View> {
   gap?: keyof typeof SPACING | 'none';
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
 import { Column } from './layout';
@@ -13,9 +14,10 @@ interface MessageStateProps extends PropsWithChildren {
 
 /** Fills a ScreenBody with an empty, error or offline state. `children` are the actions that resolve it. */
 export function MessageState({ emojis, title, message, children }: MessageStateProps): ReactElement {
+  const diameter = useIsCompact() ? 64 : 104;
   return (
     <Column gap="lg" justify="center" style={styles.container}>
-      <PlateArtwork emojis={emojis} gradient="green" diameter={104} style={styles.artwork} />
+      <PlateArtwork emojis={emojis} gradient="green" diameter={diameter} style={styles.artwork} />
       <Column gap="xs">
         <AppText role="heading" variant="title" align="center">
           {title}
@@ -31,5 +33,5 @@ export function MessageState({ emojis, title, message, children }: MessageStateP
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.sm },
-  artwork: { alignSelf: 'center', width: 140, height: 140, borderRadius: RADII.pill },
+  artwork: { alignSelf: 'center', padding: SPACING.lg, borderRadius: RADII.pill },
 });

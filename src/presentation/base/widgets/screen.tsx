@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/tokens';
 import { createStylesHook } from '../theme/use-theme';
 import { AppText } from './app-text';
+import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 
 /** The tab bar covers the bottom inset. */
@@ -55,7 +56,7 @@ export function ScreenHeader({ title, caption, leading, action, children }: Scre
 
 export function ScreenBody(scrollProps: ScrollViewProps): ReactElement {
   const styles = useStyles();
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body} {...scrollProps} />;
+  return <FormScrollView contentContainerStyle={styles.body} {...scrollProps} />;
 }
 
 /** Holds the screen's primary action below the scrolling content. */

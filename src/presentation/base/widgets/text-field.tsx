@@ -1,9 +1,10 @@
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { CONTROL_HEIGHT, FONT_FAMILIES, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { createStylesHook, useTheme } from '../theme/use-theme';
 import { AppText } from './app-text';
+import { FocusedFieldContext, type FieldView } from './form-scroll-view';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 
@@ -19,10 +20,17 @@ export function TextField({ label, icon, error, trailing, ...inputProps }: TextF
   const { palette } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<FieldView>(null);
+  const setFocusedField = use(FocusedFieldContext);
   useAnnouncement(error);
 
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    setFocusedField(hasFocus ? fieldRef.current : null);
+  }
+
   return (
-    <Column gap="xs">
+    <Column ref={fieldRef} gap="xs">
       {!icon && (
         <AppText variant="captionStrong" color="textMuted" aria-hidden>
           {label}
@@ -35,8 +43,8 @@ export function TextField({ label, icon, error, trailing, ...inputProps }: TextF
           placeholder={icon ? label : undefined}
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.primary}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />

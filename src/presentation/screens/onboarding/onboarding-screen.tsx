@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { completeOnboarding } from '@application/profile/profile-actions';
 import { useAnnouncement } from '@presentation/base/hooks/use-announcement';
+import { useIsCompact } from '@presentation/base/hooks/use-is-compact';
 import { showErrorNotice } from '@presentation/base/notices/notice-store';
 import { RADII, SPACING } from '@presentation/base/theme/tokens';
 import { AppText } from '@presentation/base/widgets/app-text';
@@ -46,6 +47,7 @@ const STEPS = [
 
 export function OnboardingScreen(): ReactElement {
   const session = useSession();
+  const isCompact = useIsCompact();
   const [stepIndex, setStepIndex] = useState(0);
   const allergyInput = useTermInput('allergy');
   const dislikeInput = useTermInput('dislike');
@@ -82,7 +84,9 @@ export function OnboardingScreen(): ReactElement {
         <SegmentBar filledCount={stepIndex + 1} totalCount={STEPS.length} />
       </ScreenHeader>
       <ScreenBody key={step.id}>
-        <PlateArtwork emojis={step.emojis} gradient={step.gradient} diameter={112} style={styles.artwork} />
+        {!isCompact && (
+          <PlateArtwork emojis={step.emojis} gradient={step.gradient} diameter={112} style={styles.artwork} />
+        )}
         <AppText color="textMuted">{`${step.hint} ${onboardingText.footnote}`}</AppText>
         {step.id === 'diet' && <DietEditor />}
         {step.id === 'allergies' && <TermEditor input={allergyInput} />}

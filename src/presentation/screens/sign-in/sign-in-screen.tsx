@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AuthGateway } from '@application/ports/auth-gateway';
 import { SPACING } from '@presentation/base/theme/tokens';
 import { AppText } from '@presentation/base/widgets/app-text';
+import { FormScrollView } from '@presentation/base/widgets/form-scroll-view';
 import { Column, Row } from '@presentation/base/widgets/layout';
 import { Logo } from '@presentation/base/widgets/logo';
 import { PlateArtwork } from '@presentation/base/widgets/plate-artwork';
@@ -22,7 +23,7 @@ export function SignInScreen({ auth }: { auth: AuthGateway }): ReactElement {
   const diameter = Math.min(Math.max(availableHeight, MIN_PLATE_DIAMETER), MAX_PLATE_DIAMETER);
   return (
     <Screen edges={FULL_BLEED_EDGES}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <FormScrollView bounces={false}>
         <PlateArtwork
           emojis={['🍅', '🥕', '🌿']}
           gradient="green"
@@ -41,7 +42,7 @@ export function SignInScreen({ auth }: { auth: AuthGateway }): ReactElement {
           </Column>
           <SignInForm auth={auth} />
         </Column>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { pauseTimer, resetTimer } from '@application/cooking/cook-mode-actions';
 import type { TimerDefinition } from '@domain/cooking/cook-progress';
+import { useIsCompact } from '@presentation/base/hooks/use-is-compact';
 import { showErrorNotice } from '@presentation/base/notices/notice-store';
-import { ICON_SIZES, SPACING } from '@presentation/base/theme/tokens';
-import { useTheme } from '@presentation/base/theme/use-theme';
+import { ICON_SIZES, RADII, SPACING } from '@presentation/base/theme/tokens';
+import { createStylesHook, useTheme } from '@presentation/base/theme/use-theme';
 import { AppText } from '@presentation/base/widgets/app-text';
 import { Button } from '@presentation/base/widgets/button';
 import { Icon } from '@presentation/base/widgets/icon';
@@ -33,6 +33,7 @@ const CONTROLS_BY_STATUS = {
 
 function ProgressRing({ fraction }: { fraction: number }): ReactElement {
   const { palette } = useTheme();
+  const styles = useStyles();
   const circleProps = { cx: '50%', cy: '50%', r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: 'none' };
   return (
     <Svg width={RING_SIZE} height={RING_SIZE} style={styles.ring}>
@@ -49,6 +50,8 @@ function ProgressRing({ fraction }: { fraction: number }): ReactElement {
 
 export function StepTimer({ definition }: { definition: TimerDefinition }): ReactElement {
   const session = useSession();
+  const styles = useStyles();
+  const isCompact = useIsCompact();
   const timer = useCookProgress().timers.find(({ id }) => id === definition.id);
   const remainingMs = useRemainingMs(timer) ?? definition.durationMs;
   const { label, icon } = CONTROLS_BY_STATUS[timer?.status ?? 'idle'];
@@ -65,9 +68,9 @@ export function StepTimer({ definition }: { definition: TimerDefinition }): Reac
       <Touchable
         aria-label={joinLabels([label, formatCountdown(remainingMs)])}
         onPress={() => toggleTimer().catch(showErrorNotice)}
-        style={styles.dial}
+        style={isCompact ? styles.bar : styles.dial}
       >
-        <ProgressRing fraction={remainingMs / definition.durationMs} />
+        {!isCompact && <ProgressRing fraction={remainingMs / definition.durationMs} />}
         <AppText variant="countdown">{formatCountdown(remainingMs)}</AppText>
         <Row gap="xs">
           <Icon name={icon} color={color} size={ICON_SIZES.small} />
@@ -87,7 +90,18 @@ export function StepTimer({ definition }: { definition: TimerDefinition }): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
+  bar: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: palette.surface,
+  },
   dial: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', gap: SPACING.xs },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-});
+}));

@@ -60,6 +60,15 @@ describe('the pantry list', () => {
     expect(screen.getByText("Can't use: conflicts with your profile")).toBeOnTheScreen();
   });
 
+  it('says that an unknown item is not used while an allergy is set', async () => {
+    await renderApp({
+      pantry: [createPantryItem({ name: 'zorblat' })],
+      profile: [createProfileRecord('allergy', 'sesame')],
+    });
+
+    expect(screen.getByText(/so recipes can't use it/)).toBeOnTheScreen();
+  });
+
   it('gives haptic feedback when a star is toggled', async () => {
     await renderPantry({ name: 'feta' });
     jest.mocked(selectionAsync).mockClear();

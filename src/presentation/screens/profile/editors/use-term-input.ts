@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { addProfileTerms } from '@application/profile/profile-actions';
-import { MAX_PROFILE_TERM_COUNT } from '@domain/limits';
+import { MAX_INGREDIENT_TEXT_LENGTH, MAX_PROFILE_TERM_COUNT } from '@domain/limits';
 import { validateName } from '@domain/pantry/validate-item';
 import { listProfileTerms } from '@domain/profile/build-profile';
 import type { TermKind } from '@domain/profile/profile-record';
@@ -57,6 +57,10 @@ export function useTermInput(kind: TermKind): TermInput {
   }
 
   function submitText(submittedText: string): boolean {
+    if (submittedText.length > MAX_INGREDIENT_TEXT_LENGTH) {
+      setError(pantryText.inputErrors.too_long);
+      return false;
+    }
     const resolution = resolveProfileTerms(submittedText, kind);
     return saveTerms(resolution.terms, resolution.unresolvedTerms);
   }
