@@ -22,7 +22,7 @@ const FONT_SOURCES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800Extra
 
 function createQueryClient(): QueryClient {
   // A retry, or a call that is paused offline and resumed later, would spend quota that the user did not ask to spend.
-  return new QueryClient({ defaultOptions: { mutations: { retry: false, networkMode: 'always', gcTime: 0 } } });
+  return new QueryClient({ defaultOptions: { mutations: { retry: false, networkMode: 'always' } } });
 }
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {

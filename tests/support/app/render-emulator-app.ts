@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, screen } from '@testing-library/react-native';
 import { createCredentials, createEmulatorBackend } from '../backend/emulator-backend';
 import { createTestDependencies } from '../create-test-dependencies';
@@ -10,6 +11,14 @@ const backends: ReturnType<typeof createEmulatorBackend>[] = [];
 
 // The first call of a function in the emulator takes several seconds.
 configure({ asyncUtilTimeout: 30_000 });
+
+// React Query's five-minute garbage collection timers must not keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeEach(() => {
   jest.useRealTimers();
