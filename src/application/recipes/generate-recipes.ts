@@ -42,7 +42,7 @@ export async function requestRecipes(
 }
 
 /** Replaces the current set. On any failure the previous set stays. */
-export async function generateRecipeSet(session: UserSession, filters: RecipeFilters): Promise<void> {
+export async function regenerateRecipeSet(session: UserSession, filters: RecipeFilters): Promise<void> {
   const currentRecipes = session.recipeSetStore.getState().value?.recipes ?? [];
   const currentTitles = currentRecipes.map((recipe) => recipe.title);
   await session.recipeSetStore.saveValue({ recipes: await requestRecipes(session, filters, currentTitles) });

@@ -1,6 +1,6 @@
 import type { RemoteRecordStore } from '@application/ports/remote-record-store';
 import type { CollectionReplica } from './collection-replica';
-import { waitForBackoff } from './timers';
+import { waitForBackoff } from './timeouts';
 
 /** `syncedAt` is a write's request time, so concurrent writes can commit slightly out of `syncedAt` order. */
 const CURSOR_OVERLAP_MS = 5000;

@@ -2,7 +2,7 @@ import type { RemoteRecordStore, SyncedRecord } from '@application/ports/remote-
 import type { CollectionReplica } from './collection-replica';
 import type { ReplicatedRecordStore } from './record-store';
 import { getRecordKey } from './stored-collection';
-import { awaitResponse, waitForBackoff } from './timers';
+import { awaitResponse, waitForBackoff } from './timeouts';
 
 export const MAX_CONCURRENT_PUSHES = 8;
 

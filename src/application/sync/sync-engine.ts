@@ -5,7 +5,7 @@ import type { CollectionName } from '@domain/records/collections';
 import { pullChanges } from './pull-changes';
 import { pushPendingWrites } from './push-pending-writes';
 import type { ReplicatedRecordStore } from './record-store';
-import { awaitResponse, startTimer } from './timers';
+import { awaitResponse, setAbortableTimeout } from './timeouts';
 
 export const FLUSH_TIMEOUT_MS = 4000;
 
@@ -48,10 +48,10 @@ function waitForPendingWrites(recordStore: ReplicatedRecordStore, signal: AbortS
   return new Promise((resolve) => {
     const unsubscribe = recordStore.subscribe(({ pendingWriteCount }) => {
       if (pendingWriteCount > 0) return;
-      cancelTimer();
+      cancelTimeout();
       stopWaiting();
     });
-    const cancelTimer = startTimer(FLUSH_TIMEOUT_MS, signal, stopWaiting);
+    const cancelTimeout = setAbortableTimeout(FLUSH_TIMEOUT_MS, signal, stopWaiting);
 
     function stopWaiting(): void {
       unsubscribe();

@@ -1,6 +1,6 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
 import type { QualifiedFood } from '@domain/ingredients/qualify-foods';
-import { joinWords } from '@domain/ingredients/tokenize-text';
+import { joinWords } from '@domain/ingredients/tokenize-words';
 import type { Diet, Restrictions } from '@domain/profile/profile';
 import type { Conflict } from './conflict';
 import { findIngredientConflicts, findTargetConflicts } from './find-ingredient-conflicts';

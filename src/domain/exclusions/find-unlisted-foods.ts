@@ -3,7 +3,7 @@ import { ANIMAL_CUT_WORDS } from '@domain/ingredients/data/descriptor-words';
 import { isMeatOrSeafood } from '@domain/ingredients/ingredient';
 import { qualifyFood, type QualifiedFood } from '@domain/ingredients/qualify-foods';
 import { findSingleWord } from '@domain/ingredients/segment-text';
-import { joinWords } from '@domain/ingredients/tokenize-text';
+import { joinWords } from '@domain/ingredients/tokenize-words';
 import type { RecipeContent } from '@domain/recipes/recipe';
 import { COOKING_PARTICIPLES } from './data/recipe-words';
 import { findRecipeOutput } from './find-recipe-output';

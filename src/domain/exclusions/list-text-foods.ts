@@ -1,7 +1,7 @@
 import { memoizeByKey } from '@domain/ingredients/memoize';
 import { qualifyFoods, type QualifiedFood } from '@domain/ingredients/qualify-foods';
 import { findSingleWord, segmentText, type Segment } from '@domain/ingredients/segment-text';
-import { joinWords } from '@domain/ingredients/tokenize-text';
+import { joinWords } from '@domain/ingredients/tokenize-words';
 import { NON_INGREDIENT_WORDS, NOUN_MARKERS, OCCASIONAL_VERBS, USUAL_VERBS } from './data/recipe-words';
 
 const MAX_NOUN_MARKER_DISTANCE = 3;

@@ -4,7 +4,7 @@ import { memoizeByKey } from '@domain/ingredients/memoize';
 import type { QualifiedFood } from '@domain/ingredients/qualify-foods';
 import { getCanonicalName } from '@domain/ingredients/resolve-ingredient';
 import { isStaple } from '@domain/ingredients/staples';
-import { tokenizeText, type Token } from '@domain/ingredients/tokenize-text';
+import { tokenizeWords, type WordToken } from '@domain/ingredients/tokenize-words';
 import { isAllergen } from '@domain/profile/profile';
 import {
   listFoodTerms,
@@ -17,7 +17,7 @@ interface RestrictionPattern {
   /** Allergen ids and entry names. */
   terms: string[];
   /** The parts of the restriction that the catalog does not resolve. */
-  literalPhrases: Token[][];
+  literalPhrases: WordToken[][];
 }
 
 function createPattern(restriction: string, kind: RestrictionKind): RestrictionPattern {
@@ -27,7 +27,7 @@ function createPattern(restriction: string, kind: RestrictionKind): RestrictionP
     if (resolution.status === 'resolved') {
       pattern.terms.push(...resolution.terms);
     } else {
-      pattern.literalPhrases.push(tokenizeText(item), tokenizeText(getCanonicalName(item)));
+      pattern.literalPhrases.push(tokenizeWords(item), tokenizeWords(getCanonicalName(item)));
       if (kind === 'allergy') pattern.terms.push(...listFoodTerms(item, kind));
     }
   }
@@ -60,9 +60,9 @@ function isSourceOf(name: string, trait: Trait): boolean {
   return !isCarbohydrateFlag(trait) && getIngredient(name).traits.has(trait);
 }
 
-const getTokens = memoizeByKey(tokenizeText);
+const getTokens = memoizeByKey(tokenizeWords);
 
-function includesPhrase(tokens: readonly Token[], phrase: readonly Token[]): boolean {
+function includesPhrase(tokens: readonly WordToken[], phrase: readonly WordToken[]): boolean {
   return tokens.some((_, firstIndex) =>
     phrase.every(({ forms }, offset) => tokens[firstIndex + offset]?.forms.some((form) => forms.includes(form))),
   );

@@ -2,7 +2,7 @@ import { analyzeName } from '@domain/ingredients/analyze-name';
 import type { Ingredient } from '@domain/ingredients/ingredient';
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { suggestCorrections } from '@domain/ingredients/search-ingredients';
-import { normalizePhrase } from '@domain/ingredients/tokenize-text';
+import { normalizePhrase } from '@domain/ingredients/tokenize-words';
 import { GROUP_WORDS } from './data/group-words';
 
 export type RestrictionKind = 'allergy' | 'dislike';

@@ -9,7 +9,7 @@ import { CATALOG_FAMILIES } from './data/families';
 import { QUALIFIERS } from './data/qualifiers';
 import type { Trait } from './ingredient';
 import { memoizeValue } from './memoize';
-import { normalizePhrase, type Token } from './tokenize-text';
+import { normalizePhrase, type WordToken } from './tokenize-words';
 
 /** The meaning of a phrase. data/descriptor-words.ts defines the kinds of descriptor. */
 export interface Term {
@@ -57,7 +57,7 @@ interface PhraseMatch {
 }
 
 /** Returns the longest indexed phrase that begins at `tokens[firstIndex]`. An exact form precedes a singular form. */
-export function findLongestPhrase(tokens: readonly Token[], firstIndex: number): PhraseMatch | null {
+export function findLongestPhrase(tokens: readonly WordToken[], firstIndex: number): PhraseMatch | null {
   const index = getPhraseIndex();
   let longestMatch: PhraseMatch | null = null;
   let clears: readonly Trait[] = [];

@@ -3,7 +3,7 @@ import { analyzeName, findMainFood, type NameAnalysis } from './analyze-name';
 import type { Ingredient } from './ingredient';
 import { memoizeByKey } from './memoize';
 import type { Segment } from './segment-text';
-import { joinWords } from './tokenize-text';
+import { joinWords } from './tokenize-words';
 
 /** Returns the main food in `name`, even if other words are unknown. */
 export function resolveIngredient(name: string): Ingredient | null {

@@ -5,7 +5,7 @@ import { EVERYDAY_FOOD_NAMES } from './data/everyday-foods';
 import { CATALOG_FAMILIES } from './data/families';
 import type { Ingredient } from './ingredient';
 import { memoizeValue } from './memoize';
-import { normalizePhrase, tokenizeText } from './tokenize-text';
+import { normalizePhrase, tokenizeWords } from './tokenize-words';
 
 interface SearchResult {
   /** The name or synonym that matched. */
@@ -41,7 +41,7 @@ function compareRows(first: SearchRow, second: SearchRow): number {
 
 /** Returns the rows equal to `queryKey` or its singular, then those that it begins, then those with a word that it begins. */
 function findPrefixRows(queryKey: string): SearchRow[] {
-  const lastToken = tokenizeText(queryKey).at(-1);
+  const lastToken = tokenizeWords(queryKey).at(-1);
   const exactKeys = lastToken?.forms.map((form) => queryKey.slice(0, lastToken.startIndex) + form) ?? [];
   const rows = getSearchRows().filter(({ key }) => key.includes(queryKey) || exactKeys.includes(key));
   return [

@@ -2,11 +2,11 @@ import { getIngredient } from './catalog';
 import { ANIMAL_CUT_WORDS, ANIMAL_PRODUCT_WORDS } from './data/descriptor-words';
 import { isMeatOrSeafood } from './ingredient';
 import { findLongestPhrase, type Term } from './phrase-index';
-import { tokenizeText, type Token } from './tokenize-text';
+import { tokenizeWords, type WordToken } from './tokenize-words';
 
 /** A term and its character offsets in the text. */
 export interface Segment extends Term {
-  tokens: readonly Token[];
+  tokens: readonly WordToken[];
   startIndex: number;
   endIndex: number;
   startsClause: boolean;
@@ -14,13 +14,13 @@ export interface Segment extends Term {
 
 const AMOUNT_PATTERN = /^x?[\d⁄]+(?:x|g|kg|mg|ml|cl|l|oz|lbs?|cm|mm|in|pk|%fat)?$/;
 
-function createUnindexedTerm(text: string, token: Token): Term {
+function createUnindexedTerm(text: string, token: WordToken): Term {
   const name = text.slice(token.startIndex, token.endIndex).toLowerCase();
   return { kind: AMOUNT_PATTERN.test(token.word) ? 'ignored' : 'unknown', name };
 }
 
 function matchPhrases(text: string): Segment[] {
-  const tokens = tokenizeText(text);
+  const tokens = tokenizeWords(text);
   const segments: Segment[] = [];
   let matchedTokenCount = 0;
   tokens.forEach((token, index) => {

@@ -1,5 +1,5 @@
 import { satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
-import { normalizePhrase } from '@domain/ingredients/tokenize-text';
+import { normalizePhrase } from '@domain/ingredients/tokenize-words';
 import type { PantryItem } from './pantry-item';
 
 /** Matches part of a name, ignoring case and accents, and also synonyms and groups ("cheese" finds feta). */

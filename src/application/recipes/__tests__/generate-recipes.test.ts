@@ -2,7 +2,7 @@ import { addProfileTerms } from '@application/profile/profile-actions';
 import { NO_FILTERS } from '@domain/recipes/recipe-filters';
 import { createCookedEntry, createPantryItem, createRecipe } from '@tests/support/create-records';
 import { createTestSession } from '@tests/support/create-test-session';
-import { generateRecipeSet } from '../generate-recipes';
+import { regenerateRecipeSet } from '../generate-recipes';
 
 const PREVIOUS_SET = { recipes: [createRecipe({ title: 'Previous supper' })] };
 
@@ -13,11 +13,11 @@ async function createSessionWithSet(records = {}) {
   return session;
 }
 
-describe('generateRecipeSet', () => {
+describe('regenerateRecipeSet', () => {
   it('asks the server to avoid the current and the recently cooked titles', async () => {
     const session = await createSessionWithSet({ cooked: [createCookedEntry({ title: 'Cooked supper' })] });
 
-    await generateRecipeSet(session, NO_FILTERS);
+    await regenerateRecipeSet(session, NO_FILTERS);
 
     const [request] = session.dependencies.backendApi.generateRecipes.mock.lastCall;
     expect(request.recentTitles).toEqual(['Previous supper', 'Cooked supper']);
@@ -26,7 +26,7 @@ describe('generateRecipeSet', () => {
   it('keeps the previous set when an allergy added during the request excludes every new recipe', async () => {
     const session = await createSessionWithSet();
 
-    await Promise.allSettled([generateRecipeSet(session, NO_FILTERS), addProfileTerms(session, 'allergy', ['egg'])]);
+    await Promise.allSettled([regenerateRecipeSet(session, NO_FILTERS), addProfileTerms(session, 'allergy', ['egg'])]);
 
     expect(session.recipeSetStore.getState().value).toEqual(PREVIOUS_SET);
   });
@@ -34,6 +34,6 @@ describe('generateRecipeSet', () => {
   it('rejects a pantry without a usable item', async () => {
     const session = await createSessionWithSet({ pantry: [createPantryItem({ name: 'bleach' })] });
 
-    await expect(generateRecipeSet(session, NO_FILTERS)).rejects.toMatchObject({ code: 'no_usable_items' });
+    await expect(regenerateRecipeSet(session, NO_FILTERS)).rejects.toMatchObject({ code: 'no_usable_items' });
   });
 });

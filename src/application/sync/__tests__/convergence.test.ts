@@ -3,7 +3,7 @@ import type { PantryItem } from '@domain/pantry/pantry-item';
 import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/support/backend/memory-device';
 import { createMemoryServer } from '@tests/support/backend/memory-server';
 import { createPantryItem, TEST_TIME } from '@tests/support/create-records';
-import { MAX_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timers';
+import { MAX_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timeouts';
 
 const DEVICE_COUNT = 3;
 const DAY_MS = 86_400_000;

@@ -6,7 +6,7 @@ import {
 } from '@tests/support/backend/memory-device';
 import { createMemoryServer, type MemoryServer } from '@tests/support/backend/memory-server';
 import { createPantryItem, TEST_TIME } from '@tests/support/create-records';
-import { INITIAL_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timers';
+import { INITIAL_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timeouts';
 
 const egg = createPantryItem({ id: 'egg' });
 const feta = createPantryItem({ id: 'feta', name: 'feta' });

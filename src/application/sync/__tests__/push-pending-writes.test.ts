@@ -2,7 +2,7 @@ import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/sup
 import { createMemoryServer, type MemoryServer } from '@tests/support/backend/memory-server';
 import { createPantryItem } from '@tests/support/create-records';
 import { MAX_CONCURRENT_PUSHES } from '../push-pending-writes';
-import { INITIAL_BACKOFF_MS, MAX_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timers';
+import { INITIAL_BACKOFF_MS, MAX_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timeouts';
 
 let server: MemoryServer;
 let device: MemoryDevice;

@@ -12,7 +12,7 @@ import { CATALOG_FAMILIES } from '../data/families';
 import { COMMON_PRODUCE_SEASONS, OTHER_PRODUCE_SEASONS } from '../data/season-months';
 import type { CatalogEntry } from '../ingredient';
 import { getCanonicalName, resolveIngredient } from '../resolve-ingredient';
-import { normalizePhrase } from '../tokenize-text';
+import { normalizePhrase } from '../tokenize-words';
 
 const entries = CATALOG_FAMILIES.flatMap((family) => family.entries);
 const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));

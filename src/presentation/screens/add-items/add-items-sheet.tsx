@@ -24,7 +24,7 @@ export function AddItemsSheet({ source, onClose }: { source: TextSource; onClose
   const [page, setPage] = useState<Page>(source === 'voice' ? { kind: 'voice' } : EMPTY_TYPING_PAGE);
   const hasUnsavedInput = page.kind === 'review' || (page.kind === 'typing' && page.text.trim() !== '');
 
-  function reviewText(text: string, textSource: TextSource): void {
+  function openReviewPage(text: string, textSource: TextSource): void {
     const { items, error } = readItemList(text);
     const rows = createPantryDrafts(session, items, textSource).map((item) => createReviewRow(item, null));
     setPage(error === null ? { kind: 'review', rows } : { ...EMPTY_TYPING_PAGE, text, error });
@@ -34,7 +34,7 @@ export function AddItemsSheet({ source, onClose }: { source: TextSource; onClose
     <Sheet onClose={onClose} hasUnsavedInput={hasUnsavedInput}>
       {page.kind === 'voice' && (
         <VoicePage
-          onFinish={(text) => reviewText(text, 'voice')}
+          onFinish={(text) => openReviewPage(text, 'voice')}
           onFailure={(speechFailure, text) => setPage({ ...EMPTY_TYPING_PAGE, text, speechFailure })}
           onSwitchToTyping={(text) => setPage({ ...EMPTY_TYPING_PAGE, text })}
         />
@@ -43,7 +43,7 @@ export function AddItemsSheet({ source, onClose }: { source: TextSource; onClose
         <TypingPage
           {...page}
           onChangeText={(text) => setPage({ ...page, text, error: null })}
-          onSubmit={() => reviewText(page.text, 'text')}
+          onSubmit={() => openReviewPage(page.text, 'text')}
         />
       )}
       {page.kind === 'review' && <ReviewPage initialRows={page.rows} onDone={onClose} />}

@@ -1,5 +1,5 @@
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { generateRecipeSet } from '@application/recipes/generate-recipes';
+import { regenerateRecipeSet } from '@application/recipes/generate-recipes';
 import { NO_FILTERS, type RecipeFilters } from '@domain/recipes/recipe-filters';
 import { useAction } from '@presentation/base/hooks/use-action';
 import { useIsOnline, useProvidedValue, useSession } from '@presentation/session/session-context';
@@ -21,7 +21,7 @@ export function RecipeGenerationProvider({ children }: PropsWithChildren): React
   const isOnline = useIsOnline();
   const [filters, setFilters] = useState(NO_FILTERS);
   const { run, isPending, error } = useAction((activeFilters: RecipeFilters) =>
-    generateRecipeSet(session, activeFilters),
+    regenerateRecipeSet(session, activeFilters),
   );
 
   function generateSet(): void {

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import { memoizeByKey } from './memoize';
 
-export interface Token {
+export interface WordToken {
   /** The word in lower case, without accents or apostrophes. */
   word: string;
   /** `word`, then its possible singular forms. */
@@ -32,8 +32,8 @@ const listWordForms = memoizeByKey((word): readonly string[] => {
   return [...new Set([word, word.slice(0, -1), pluralize.singular(word), word.replace(/ies$/, 'i')])];
 });
 
-export function tokenizeText(text: string): Token[] {
-  const tokens: Token[] = [];
+export function tokenizeWords(text: string): WordToken[] {
+  const tokens: WordToken[] = [];
   for (const match of text.matchAll(WORD_PATTERN)) {
     const word = match[0] === '&' ? 'and' : normalizeWord(match[0]);
     if (word === '') continue;
@@ -49,11 +49,11 @@ export function tokenizeText(text: string): Token[] {
   return tokens;
 }
 
-export function joinWords(tokens: readonly Token[]): string {
+export function joinWords(tokens: readonly WordToken[]): string {
   return tokens.map((token) => token.word).join(' ');
 }
 
 /** Returns the normalised words of `text`, joined by single spaces. */
 export function normalizePhrase(text: string): string {
-  return PLAIN_PHRASE_PATTERN.test(text) ? text : joinWords(tokenizeText(text));
+  return PLAIN_PHRASE_PATTERN.test(text) ? text : joinWords(tokenizeWords(text));
 }
