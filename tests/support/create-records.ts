@@ -108,6 +108,6 @@ export function createProfileRecord(kind: ProfileRecord['kind'], value: ProfileR
 
 export type AccountRecords = { [Name in CollectionName]?: RecordTypes[Name][] };
 
-export function withOnboardingCompleted(records: AccountRecords): AccountRecords {
+export function addOnboardingRecord(records: AccountRecords): AccountRecords {
   return { ...records, profile: [createProfileRecord('onboardingCompleted', true), ...(records.profile ?? [])] };
 }

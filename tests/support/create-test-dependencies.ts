@@ -5,13 +5,13 @@ import { createFakeAuthGateway, TEST_USER } from './backend/fake-auth-gateway';
 import { createFakeNetworkMonitor } from './backend/fake-network-monitor';
 import { createMemoryServer } from './backend/memory-server';
 import { createMemoryStorage } from './backend/memory-storage';
-import { TEST_TIME, withOnboardingCompleted, type AccountRecords } from './create-records';
+import { TEST_TIME, addOnboardingRecord, type AccountRecords } from './create-records';
 import { createFakeSpeechRecognizer } from './device/fake-speech-recognizer';
 
 /** Returns in-memory dependencies of a signed-in user who has finished onboarding and has `records` on the server. */
 export function createTestDependencies(records: AccountRecords = {}) {
   const server = createMemoryServer();
-  for (const [collection, collectionRecords] of Object.entries(withOnboardingCompleted(records))) {
+  for (const [collection, collectionRecords] of Object.entries(addOnboardingRecord(records))) {
     server.putRecords(collection, collectionRecords);
   }
 

@@ -5,7 +5,7 @@ import { recipeContentSchema, type RecipeContent } from '@domain/recipes/recipe'
 import { getTitleKey } from '@domain/recipes/title-key';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { listDishes } from './list-dishes';
-import { featuresPantry, scoreCandidate, type Candidate } from './score-candidate';
+import { hasMainPantryFood, scoreCandidate, type Candidate } from './score-candidate';
 import { outlineRecipe, writeRecipe } from './write-recipe';
 
 interface ComposedRecipe {
@@ -34,7 +34,7 @@ function selectBestRecipe(request: RecipeRequest): ComposedRecipe | null {
         candidate.match.missingCount <= request.maxMissingCount &&
         candidate.outline.minutes <= (request.maxMinutes ?? Infinity) &&
         !excludedTitleKeys.has(getTitleKey(candidate.outline.title)) &&
-        featuresPantry(candidate, request),
+        hasMainPantryFood(candidate, request),
     )
     .map((candidate) => ({ ...candidate, score: scoreCandidate(candidate, request) }))
     .sort((first, second) => second.score - first.score);

@@ -4,7 +4,7 @@ import type { Amount } from '@domain/quantities/amount';
 import type { DishTemplate } from './dish-template';
 import type { Assignment } from './fill-slots';
 
-export interface Component extends Assignment {
+export interface DishComponent extends Assignment {
   amount: Amount;
   isRequired: boolean;
 }
@@ -26,7 +26,7 @@ function joinNames(names: readonly string[]): string {
   return text.replace(PROPER_NAME_PATTERN, capitalizeText);
 }
 
-function formatNouns(components: readonly Component[]): string {
+function formatNouns(components: readonly DishComponent[]): string {
   return joinNames(
     components.map(({ food, amount }) => {
       if (food.shortName && (food.category === 'meat' || food.category === 'poultry')) return food.shortName;
@@ -35,7 +35,7 @@ function formatNouns(components: readonly Component[]): string {
   );
 }
 
-function formatComponents(components: readonly Component[], format: string | undefined): string {
+function formatComponents(components: readonly DishComponent[], format: string | undefined): string {
   if (format === 'modifier') return joinNames(components.map(({ food }) => food.shortName ?? food.name));
   if (format === 'minutes')
     return String(Math.max(MIN_COOKING_MINUTES, ...components.map(({ food }) => food.minutes ?? 0)));
@@ -43,7 +43,7 @@ function formatComponents(components: readonly Component[], format: string | und
 }
 
 /** Returns the components of the slots in `slotList`, in that order. Past `maxCount`, required foods are kept first. */
-function selectComponents(components: readonly Component[], slotList: string, maxCount: number): Component[] {
+function selectComponents(components: readonly DishComponent[], slotList: string, maxCount: number): DishComponent[] {
   const matches = slotList.split(',').flatMap((name) => components.filter(({ slotName }) => slotName === name));
   const keptMatches = matches
     .toSorted((first, second) => Number(second.isRequired) - Number(first.isRequired))
@@ -52,7 +52,7 @@ function selectComponents(components: readonly Component[], slotList: string, ma
 }
 
 /** Expands the syntax that DishTemplate describes. */
-function renderText(text: string, components: readonly Component[], maxListLength = Infinity): string {
+function renderText(text: string, components: readonly DishComponent[], maxListLength = Infinity): string {
   return text
     .replace(OPTIONAL_TEXT_PATTERN, (_, optionalText: string) => {
       const slotLists = [...optionalText.matchAll(PLACEHOLDER_PATTERN)].map(([, slotList = '']) => slotList);
@@ -66,14 +66,17 @@ function renderText(text: string, components: readonly Component[], maxListLengt
 }
 
 /** Writes each distinct sentence once, for all the foods that share it: "Slice the leek and mushrooms." */
-function renderSentences(components: readonly Component[], getSentence: (component: Component) => string): string {
+function renderSentences(
+  components: readonly DishComponent[],
+  getSentence: (component: DishComponent) => string,
+): string {
   return [...Map.groupBy(components, getSentence)]
     .filter(([sentence]) => sentence !== '')
     .map(([sentence, group]) => sentence.replace('{}', () => formatNouns(group)))
     .join(' ');
 }
 
-export function renderTitle(template: DishTemplate, components: readonly Component[]): string {
+export function renderTitle(template: DishTemplate, components: readonly DishComponent[]): string {
   const dishName = renderText(template.title, components, MAX_TITLE_LIST_LENGTH);
   const accompaniment = components.find(
     ({ food, slotName }) => slotName === null && !UNTITLED_CATEGORIES.has(food.category),
@@ -83,7 +86,7 @@ export function renderTitle(template: DishTemplate, components: readonly Compone
   return capitalizeText(title);
 }
 
-export function renderSteps(template: DishTemplate, components: readonly Component[]): string[] {
+export function renderSteps(template: DishTemplate, components: readonly DishComponent[]): string[] {
   const preparation = renderSentences(components, ({ food, slotName }) =>
     slotName === null ? '' : (template.slots[slotName]?.preparation ?? food.preparation ?? ''),
   );

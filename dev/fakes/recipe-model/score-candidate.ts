@@ -47,7 +47,7 @@ function isMissingTitleFood(food: Food, outline: RecipeOutline): boolean {
 }
 
 /** True if the pantry supplies more than a garnish: a food of the title, of an essential slot, or a required one. */
-export function featuresPantry({ template, assignments, outline }: Candidate, request: RecipeRequest): boolean {
+export function hasMainPantryFood({ template, assignments, outline }: Candidate, request: RecipeRequest): boolean {
   return assignments.some(({ food, slotName }) => {
     if (isStaple(food.name)) return false;
     if (slotName === null || request.requiredNames.includes(food.name)) return true;

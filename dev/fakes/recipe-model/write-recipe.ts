@@ -6,7 +6,7 @@ import { calculateAmount } from './calculate-amount';
 import { describeFood } from './describe-food';
 import { TEMPLATE_SERVINGS, type DishTemplate } from './dish-template';
 import type { Assignment } from './fill-slots';
-import { renderSteps, renderTitle, type Component } from './render-text';
+import { renderSteps, renderTitle, type DishComponent } from './render-text';
 
 const SEASONING_NAMES = ['salt', 'black pepper'];
 const PREPARATION_MINUTES = 5;
@@ -19,11 +19,11 @@ export interface Dish {
 
 /** Enough of a recipe to score it. */
 export interface RecipeOutline extends Omit<RecipeContent, 'steps' | 'nutrition'> {
-  components: readonly Component[];
+  components: readonly DishComponent[];
 }
 
 /** Returns the foods with their amounts, in the order of the slots. */
-function listComponents({ template, assignments, servings }: Dish, request: RecipeRequest): Component[] {
+function listComponents({ template, assignments, servings }: Dish, request: RecipeRequest): DishComponent[] {
   return [...Object.keys(template.slots), null].flatMap((slotName) => {
     const slot = slotName === null ? undefined : template.slots[slotName];
     const slotAssignments = assignments.filter((assignment) => assignment.slotName === slotName);
@@ -38,7 +38,7 @@ function listComponents({ template, assignments, servings }: Dish, request: Reci
   });
 }
 
-function listSeasonings({ template, assignments }: Dish, { restrictions }: RecipeRequest): Component[] {
+function listSeasonings({ template, assignments }: Dish, { restrictions }: RecipeRequest): DishComponent[] {
   if (template.isSweet) return [];
   return SEASONING_NAMES.filter(
     (name) =>

@@ -47,7 +47,7 @@ function chooseStoredCandidate(session: UserSession, date: string): Recipe | nul
 }
 
 /** Generates only when no stored candidate is eligible, so that rerolls normally need no network or quota. */
-async function obtainCandidate(session: UserSession, date: string): Promise<Recipe> {
+async function findOrGenerateCandidate(session: UserSession, date: string): Promise<Recipe> {
   const storedCandidate = chooseStoredCandidate(session, date);
   if (storedCandidate) return storedCandidate;
 
@@ -84,7 +84,7 @@ export async function ensureDailyPick(session: UserSession, date: string): Promi
   await pullPick(session, date);
   if (hasAllowedPick(session, date)) return;
 
-  const recipe = await obtainCandidate(session, date);
+  const recipe = await findOrGenerateCandidate(session, date);
   // Another device's pick can arrive during generation.
   if (!hasAllowedPick(session, date)) await savePick(session, date, recipe, 0);
 }
@@ -92,5 +92,5 @@ export async function ensureDailyPick(session: UserSession, date: string): Promi
 /** Offers another recipe. Does nothing after MAX_REROLL_COUNT rerolls; a failure costs no reroll. */
 export async function rerollDailyPick(session: UserSession, date: string): Promise<void> {
   if (findPick(session, date)?.rerolls === MAX_REROLL_COUNT) return;
-  await savePick(session, date, await obtainCandidate(session, date), 1);
+  await savePick(session, date, await findOrGenerateCandidate(session, date), 1);
 }

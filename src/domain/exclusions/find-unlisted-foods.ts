@@ -20,7 +20,7 @@ function isAbbreviation(mention: QualifiedFood, listedFood: QualifiedFood): bool
   return endsWithWord(mention, lastWords) || lastWords.includes(mention.ingredient.name);
 }
 
-function refersTo(mention: QualifiedFood, listedFood: QualifiedFood): boolean {
+function refersToFood(mention: QualifiedFood, listedFood: QualifiedFood): boolean {
   const { ingredient } = listedFood;
   const { name } = mention.ingredient;
   return (
@@ -33,7 +33,7 @@ function refersTo(mention: QualifiedFood, listedFood: QualifiedFood): boolean {
 }
 
 function removeReferences(mentions: readonly QualifiedFood[], checkedFoods: readonly QualifiedFood[]): QualifiedFood[] {
-  return mentions.filter((mention) => !checkedFoods.some((checkedFood) => refersTo(mention, checkedFood)));
+  return mentions.filter((mention) => !checkedFoods.some((checkedFood) => refersToFood(mention, checkedFood)));
 }
 
 /** Returns the foods in the words of a mention of the recipe's output: "pecan pie" still mentions pecans. */

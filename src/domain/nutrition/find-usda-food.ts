@@ -16,15 +16,15 @@ interface UsdaFood {
   portionWeights: PortionWeights;
 }
 
-type RowIndex = ReadonlyMap<string, UsdaFood>;
+type UsdaFoodsByName = ReadonlyMap<string, UsdaFood>;
 
 interface StateTable {
-  rows: RowIndex;
+  rows: UsdaFoodsByName;
   /** The categories that the state changes so little that the default row serves. */
   unaffectedCategories: readonly IngredientCategory[];
 }
 
-function indexRows(rows: readonly NutritionRow[]): RowIndex {
+function indexRows(rows: readonly NutritionRow[]): UsdaFoodsByName {
   return new Map(
     rows.map(([catalogName, , kcal, protein_g, carbs_g, fat_g, portionWeights]) => [
       catalogName,
@@ -71,7 +71,7 @@ function resolveSingleFood(name: string): Ingredient | null {
   return segments.some((segment) => COMPOSITION_DESCRIPTORS.has(segment.name)) ? null : food.ingredient;
 }
 
-function findInLineage(rows: RowIndex, ingredient: Ingredient): UsdaFood | null {
+function findRowInLineage(rows: UsdaFoodsByName, ingredient: Ingredient): UsdaFood | null {
   const name = ingredient.lineage.find((ancestor) => rows.has(ancestor));
   if (name === undefined || (name !== ingredient.name && !REPRESENTATIVE_PARENTS.has(name))) return null;
   return rows.get(name) ?? null;
@@ -83,10 +83,10 @@ export function findUsdaFood(name: string, unit: Unit | null): UsdaFood | null {
   const state = getFoodState(name);
   if (!ingredient || state === 'derived') return null;
 
-  const defaultRow = findInLineage(DEFAULT_ROWS, ingredient);
-  if (unit === 'can') return findInLineage(STATE_TABLES.tinned.rows, ingredient) ?? defaultRow;
+  const defaultRow = findRowInLineage(DEFAULT_ROWS, ingredient);
+  if (unit === 'can') return findRowInLineage(STATE_TABLES.tinned.rows, ingredient) ?? defaultRow;
   if (state === 'default') return defaultRow;
 
   const { rows, unaffectedCategories } = STATE_TABLES[state];
-  return findInLineage(rows, ingredient) ?? (unaffectedCategories.includes(ingredient.category) ? defaultRow : null);
+  return findRowInLineage(rows, ingredient) ?? (unaffectedCategories.includes(ingredient.category) ? defaultRow : null);
 }

@@ -50,19 +50,20 @@ function readTerm(tokens: readonly Token[], index: number): TermResult | null {
 
 /** Reads a term and an optional second one in a smaller unit: "1 hour 30 minutes", "1h30". */
 function readCompoundTerm(tokens: readonly Token[], index: number): TermResult | null {
-  const first = readTerm(tokens, index);
-  if (!first) return null;
-  const lastWord = getTokenText(tokens, first.nextIndex - 1);
-  const second = readTerm(
+  const firstTerm = readTerm(tokens, index);
+  if (!firstTerm) return null;
+  const lastWord = getTokenText(tokens, firstTerm.nextIndex - 1);
+  const secondTerm = readTerm(
     tokens,
-    skipToken(tokens, first.nextIndex, lastWord.startsWith('hr') ? ['and', '.'] : ['and']),
+    skipToken(tokens, firstTerm.nextIndex, lastWord.startsWith('hr') ? ['and', '.'] : ['and']),
   );
-  const minutes = lastWord === 'h' && tokens[first.nextIndex]?.isAttached ? readNumber(tokens, first.nextIndex) : null;
-  if (minutes && !second)
-    return { value: first.value + minutes.value * 60, unitSeconds: 60, nextIndex: minutes.nextIndex };
+  const minutes =
+    lastWord === 'h' && tokens[firstTerm.nextIndex]?.isAttached ? readNumber(tokens, firstTerm.nextIndex) : null;
+  if (minutes && !secondTerm)
+    return { value: firstTerm.value + minutes.value * 60, unitSeconds: 60, nextIndex: minutes.nextIndex };
 
-  const isRemainder = second !== null && second.unitSeconds < first.unitSeconds;
-  return isRemainder ? { ...second, value: first.value + second.value } : first;
+  const isRemainder = secondTerm !== null && secondTerm.unitSeconds < firstTerm.unitSeconds;
+  return isRemainder ? { ...secondTerm, value: firstTerm.value + secondTerm.value } : firstTerm;
 }
 
 /** Reads a duration and an optional upper bound that has its own unit: "45 minutes to 1 hour". */

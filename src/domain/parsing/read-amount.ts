@@ -1,7 +1,7 @@
 import type { Amount, KnownAmount } from '@domain/quantities/amount';
 import { addAmounts } from '@domain/quantities/amount-arithmetic';
 import { convertQuantity, isConvertibleUnit, isMetricUnit } from '@domain/quantities/convert-quantity';
-import { removeResidue } from '@domain/quantities/rounding';
+import { removeFloatingPointError } from '@domain/quantities/rounding';
 import { readAddedFraction, readNumber, skipRangeSeparator } from './read-number';
 import { readUnit } from './read-unit';
 import { getTokenText, skipToken, type ReadResult, type Token } from './tokenize-text';
@@ -35,7 +35,11 @@ function readSimpleAmount(tokens: readonly Token[], index: number): AmountResult
   const hasThousandsPoint =
     (unit === 'g' || unit === 'ml') && THOUSANDS_POINT_PATTERN.test(getTokenText(tokens, index));
   const factor = unitResult.value.factor * (hasThousandsPoint ? 1000 : 1);
-  return createResult(factor === 1 ? number.value : removeResidue(number.value * factor), unit, unitResult.nextIndex);
+  return createResult(
+    factor === 1 ? number.value : removeFloatingPointError(number.value * factor),
+    unit,
+    unitResult.nextIndex,
+  );
 }
 
 /** Reads a mass or a volume, which may be in parentheses. */
@@ -60,7 +64,7 @@ function readMultipack(tokens: readonly Token[], count: AmountResult): AmountRes
   // A count needs a noun after its size ("2 250 g steaks"), so the space in "flour 1 250 g" separates thousands.
   const isDigitGroup = /^\d{3}$/.test(getTokenText(tokens, count.nextIndex)) && tokens[size.nextIndex]?.type !== 'word';
   const total = isDigitGroup ? quantity * 1000 + size.value.quantity : quantity * size.value.quantity;
-  return createResult(removeResidue(total), size.value.unit, size.nextIndex);
+  return createResult(removeFloatingPointError(total), size.value.unit, size.nextIndex);
 }
 
 /** Continues "a cup" with "and a half", unless the fraction starts the next item: "a cup and half an onion". */
@@ -86,7 +90,10 @@ function readSubunit(tokens: readonly Token[], first: AmountResult): ReadResult<
 function readMultiplier(tokens: readonly Token[], first: AmountResult): AmountResult | null {
   if (!MULTIPLICATION_SIGNS.includes(getTokenText(tokens, first.nextIndex))) return null;
   const count = readNumber(tokens, first.nextIndex + 1);
-  return count && createResult(removeResidue(first.value.quantity * count.value), first.value.unit, count.nextIndex);
+  return (
+    count &&
+    createResult(removeFloatingPointError(first.value.quantity * count.value), first.value.unit, count.nextIndex)
+  );
 }
 
 /** Skips an equivalent ("1 cup (240 ml)"), an upper bound ("1 kg - 2 kg") or a container ("1 kg bag"). */

@@ -1,6 +1,6 @@
 import type { Amount, KnownAmount } from './amount';
 import { convertQuantity, isMetricUnit } from './convert-quantity';
-import { QUANTITY_EPSILON, removeResidue } from './rounding';
+import { QUANTITY_EPSILON, removeFloatingPointError } from './rounding';
 
 /** Selects one of two equal sums: the metric one, else the one in the larger unit if it is at least 1. */
 function selectSum(first: KnownAmount, second: KnownAmount): Amount {
@@ -19,8 +19,8 @@ export function addAmounts(first: Amount, second: Amount): Amount | null {
   if (secondInFirstUnit === null || firstInSecondUnit === null) return null;
 
   return selectSum(
-    { quantity: removeResidue(first.quantity + secondInFirstUnit), unit: first.unit },
-    { quantity: removeResidue(second.quantity + firstInSecondUnit), unit: second.unit },
+    { quantity: removeFloatingPointError(first.quantity + secondInFirstUnit), unit: first.unit },
+    { quantity: removeFloatingPointError(second.quantity + firstInSecondUnit), unit: second.unit },
   );
 }
 
@@ -31,5 +31,5 @@ export function subtractAmounts(minuend: Amount, subtrahend: Amount): Amount | n
   if (subtractedQuantity === null) return null;
 
   const remainder = minuend.quantity - subtractedQuantity;
-  return { quantity: remainder < QUANTITY_EPSILON ? 0 : removeResidue(remainder), unit: minuend.unit };
+  return { quantity: remainder < QUANTITY_EPSILON ? 0 : removeFloatingPointError(remainder), unit: minuend.unit };
 }

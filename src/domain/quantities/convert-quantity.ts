@@ -1,6 +1,6 @@
 import { convert, type Mass, type Volume } from 'convert';
 import type { Unit } from './amount';
-import { removeResidue } from './rounding';
+import { removeFloatingPointError } from './rounding';
 
 const MASS_UNITS: Partial<Record<Unit, Mass>> = { g: 'gram', kg: 'kilogram', oz: 'ounce', lb: 'pound' };
 
@@ -36,10 +36,10 @@ export function convertQuantity(quantity: number, fromUnit: Unit | null, toUnit:
   if (fromUnit === null || toUnit === null) return null;
 
   const [fromMass, toMass] = [MASS_UNITS[fromUnit], MASS_UNITS[toUnit]];
-  if (fromMass && toMass) return removeResidue(convert(quantity, fromMass).to(toMass));
+  if (fromMass && toMass) return removeFloatingPointError(convert(quantity, fromMass).to(toMass));
 
   const [fromVolume, toVolume] = [VOLUME_UNITS[fromUnit], VOLUME_UNITS[toUnit]];
-  if (fromVolume && toVolume) return removeResidue(convert(quantity, fromVolume).to(toVolume));
+  if (fromVolume && toVolume) return removeFloatingPointError(convert(quantity, fromVolume).to(toVolume));
 
   return null;
 }

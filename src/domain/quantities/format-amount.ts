@@ -4,7 +4,7 @@ import type { UnitSystem } from '@domain/profile/profile';
 import type { Amount, KnownAmount, Unit } from './amount';
 import { isMetricUnit } from './convert-quantity';
 import { getDisplayAmount } from './get-display-amount';
-import { hasDenominator, removeResidue, roundToDenominator } from './rounding';
+import { hasDenominator, removeFloatingPointError, roundToDenominator } from './rounding';
 
 const ABBREVIATED_UNITS = new Set<Unit>(['g', 'kg', 'oz', 'lb', 'ml', 'l', 'tsp', 'tbsp', 'fl_oz']);
 const DISPLAY_DENOMINATOR = 10_000;
@@ -34,5 +34,5 @@ export function formatExactAmount({ quantity, unit }: Amount): string {
 
   const isRepeatingDecimal = hasDenominator(quantity, 3) && !hasDenominator(quantity, 1);
   const fractionText = isRepeatingDecimal ? formatQuantity(quantity) : null;
-  return appendUnit(fractionText ?? String(removeResidue(quantity)), { quantity, unit });
+  return appendUnit(fractionText ?? String(removeFloatingPointError(quantity)), { quantity, unit });
 }

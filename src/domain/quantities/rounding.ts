@@ -6,7 +6,7 @@ const COUNT_FRACTIONS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
 const MIN_COUNT = 1 / 4;
 
 /** Removes floating-point error: 0.30000000000000004 becomes 0.3. */
-export function removeResidue(quantity: number): number {
+export function removeFloatingPointError(quantity: number): number {
   return Number(quantity.toFixed(STORED_DECIMAL_COUNT));
 }
 

@@ -8,7 +8,7 @@ import { CALLABLE_TIMEOUT_MS } from '@domain/limits';
 import { throwAppError } from './translate-firebase-error';
 
 // The SDK's `timeout` option is not enough: it starts after the ID token refresh, which can take 60 s.
-function callWithTimeout(functions: Functions, name: string, request: unknown): Promise<unknown> {
+function callFunctionWithTimeout(functions: Functions, name: string, request: unknown): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new AppError('timeout', `${name} exceeded ${CALLABLE_TIMEOUT_MS} ms`)),
@@ -23,7 +23,7 @@ function callWithTimeout(functions: Functions, name: string, request: unknown): 
 
 export function createBackendApi(functions: Functions): BackendApi {
   function callFunction<Response>(name: string, request: unknown, schema: z.ZodType<Response>): Promise<Response> {
-    return callWithTimeout(functions, name, request)
+    return callFunctionWithTimeout(functions, name, request)
       .then((data) => schema.parse(data))
       .catch(throwAppError);
   }

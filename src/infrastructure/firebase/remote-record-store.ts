@@ -47,7 +47,7 @@ export function createRemoteRecordStore(firestore: Firestore): RemoteRecordStore
     pushRecord(path, record) {
       const reference = doc(getCollection(path), record.id);
 
-      async function writeIfNewer(transaction: Transaction): Promise<RemoteDocument> {
+      async function writeRecordIfNewer(transaction: Transaction): Promise<RemoteDocument> {
         const serverData = (await transaction.get(reference)).data();
         if (serverData && serverData.updatedAt >= record.updatedAt) return { id: record.id, data: serverData };
         transaction.set(reference, { ...record, syncedAt: serverTimestamp() });
@@ -55,7 +55,7 @@ export function createRemoteRecordStore(firestore: Firestore): RemoteRecordStore
       }
 
       // The sync engine retries. The SDK's own retries would continue while offline and after sign-out.
-      return runTransaction(firestore, writeIfNewer, { maxAttempts: 1 }).catch(throwAppError);
+      return runTransaction(firestore, writeRecordIfNewer, { maxAttempts: 1 }).catch(throwAppError);
     },
     async fetchRecord(path, id) {
       const snapshot = await getDocFromServer(doc(getCollection(path), id)).catch(throwAppError);

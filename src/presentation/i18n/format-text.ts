@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 const LOCALE = 'en-GB';
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -1,12 +1,12 @@
 import type { Restrictions } from '@domain/profile/profile';
 import type { MealType, RecipeContent } from '@domain/recipes/recipe';
-import { capitalize, formatCount, formatList } from './format-text';
+import { capitalizeText, formatCount, formatList } from './format-text';
 import { formatTerm, profileText } from './profile-text';
 
 function formatRestrictionSummary({ diet, allergies }: Restrictions): string {
   const dietParts = diet === 'none' ? [] : [profileText.diets[diet]];
   const allergyParts = allergies.length === 0 ? [] : [`no ${allergies.map(formatTerm).join(', ')}`];
-  return capitalize([...dietParts, ...allergyParts].join(' · ')) || 'Made from your pantry';
+  return capitalizeText([...dietParts, ...allergyParts].join(' · ')) || 'Made from your pantry';
 }
 
 export const recipeText = {

@@ -8,7 +8,7 @@ import { CardList } from '@presentation/base/widgets/card';
 import { Icon } from '@presentation/base/widgets/icon';
 import { Row } from '@presentation/base/widgets/layout';
 import { ListRow } from '@presentation/base/widgets/list-row';
-import { capitalize, joinLabels } from '@presentation/i18n/format-text';
+import { capitalizeText, joinLabels } from '@presentation/i18n/format-text';
 import { recipeDetailText } from '@presentation/i18n/recipe-detail-text';
 import { useProfile } from '@presentation/session/session-context';
 import { formatIngredient } from './format-ingredient';
@@ -24,7 +24,7 @@ function IngredientRow({ ingredient, status, pantryItems, shortfall }: Ingredien
 
   return (
     <ListRow
-      label={joinLabels([capitalize(name), amount, statusText])}
+      label={joinLabels([capitalizeText(name), amount, statusText])}
       leading={
         <Icon
           name={isMissing ? 'cart-outline' : 'checkmark-circle'}
@@ -39,7 +39,7 @@ function IngredientRow({ ingredient, status, pantryItems, shortfall }: Ingredien
       }
     >
       <Row gap="xs" wrap>
-        <AppText variant="bodyStrong">{capitalize(name)}</AppText>
+        <AppText variant="bodyStrong">{capitalizeText(name)}</AppText>
         {isMissing && <Badge label={statusText} tone="attention" />}
       </Row>
     </ListRow>

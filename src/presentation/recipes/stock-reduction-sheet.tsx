@@ -14,7 +14,7 @@ import { CardList } from '@presentation/base/widgets/card';
 import { FoodTile } from '@presentation/base/widgets/food-tile';
 import { ListRow } from '@presentation/base/widgets/list-row';
 import { commonText } from '@presentation/i18n/common-text';
-import { capitalize, joinLabels } from '@presentation/i18n/format-text';
+import { capitalizeText, joinLabels } from '@presentation/i18n/format-text';
 import { pantryText } from '@presentation/i18n/pantry-text';
 import { recipeDetailText } from '@presentation/i18n/recipe-detail-text';
 import { useMatchContext, useProfile, useSession } from '@presentation/session/session-context';
@@ -37,7 +37,7 @@ function ReductionRow({ reduction: { item, remainingQuantity } }: { reduction: S
         </AppText>
       }
     >
-      <AppText variant="bodyStrong">{capitalize(item.displayName)}</AppText>
+      <AppText variant="bodyStrong">{capitalizeText(item.displayName)}</AppText>
       <AppText variant="caption" color="textMuted">
         {location}
       </AppText>

@@ -13,20 +13,20 @@ import {
 export const LONGEST_NAME = "Grandma Wilhelmina's extraordinarily piquant Christmas zwiba";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-function createStock(fields: Partial<PantryItem>) {
+function createRecentItem(fields: Partial<PantryItem>) {
   return createPantryItem({ addedAt: Date.now(), ...fields });
 }
 
 function createPantry() {
   return [
-    createStock({ name: 'courgette', displayName: 'courgettes', quantity: 2, starred: true }),
-    createStock({ name: 'egg', displayName: 'eggs', quantity: 6 }),
-    createStock({ name: 'spinach', quantity: 200, unit: 'g', useByDate: getLocalDate(Date.now() + DAY_MS) }),
-    createStock({ name: 'feta', quantity: 150, unit: 'g' }),
-    createStock({ name: 'basmati rice', quantity: 1, unit: 'kg', location: 'pantry' }),
-    createStock({ name: 'chickpea', displayName: 'chickpeas', quantity: 2, unit: 'can', location: 'pantry' }),
-    createStock({ name: 'onion', displayName: 'onions', quantity: 3, location: 'pantry' }),
-    createStock({
+    createRecentItem({ name: 'courgette', displayName: 'courgettes', quantity: 2, starred: true }),
+    createRecentItem({ name: 'egg', displayName: 'eggs', quantity: 6 }),
+    createRecentItem({ name: 'spinach', quantity: 200, unit: 'g', useByDate: getLocalDate(Date.now() + DAY_MS) }),
+    createRecentItem({ name: 'feta', quantity: 150, unit: 'g' }),
+    createRecentItem({ name: 'basmati rice', quantity: 1, unit: 'kg', location: 'pantry' }),
+    createRecentItem({ name: 'chickpea', displayName: 'chickpeas', quantity: 2, unit: 'can', location: 'pantry' }),
+    createRecentItem({ name: 'onion', displayName: 'onions', quantity: 3, location: 'pantry' }),
+    createRecentItem({
       name: 'tomato',
       displayName: 'tomatoes',
       quantity: 500,
@@ -40,16 +40,16 @@ function createPantry() {
 /** One item for each warning and badge that a pantry row can have. */
 export function createFlaggedPantry() {
   return [
-    createStock({
+    createRecentItem({
       name: LONGEST_NAME.toLowerCase(),
       displayName: LONGEST_NAME,
       quantity: 9999,
       unit: 'fl_oz',
       onSale: true,
     }),
-    createStock({ name: 'peanut butter', starred: true }),
-    createStock({ name: 'leek', quantity: 2, onSale: true, useByDate: getLocalDate(Date.now() - DAY_MS) }),
-    createStock({ name: 'bleach', location: 'pantry' }),
+    createRecentItem({ name: 'peanut butter', starred: true }),
+    createRecentItem({ name: 'leek', quantity: 2, onSale: true, useByDate: getLocalDate(Date.now() - DAY_MS) }),
+    createRecentItem({ name: 'bleach', location: 'pantry' }),
   ];
 }
 

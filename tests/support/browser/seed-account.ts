@@ -4,7 +4,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import type { Credentials } from '@application/ports/auth-gateway';
-import { withOnboardingCompleted, type AccountRecords } from '../create-records';
+import { addOnboardingRecord, type AccountRecords } from '../create-records';
 
 /** Creates an account in the emulators that has finished onboarding and owns `records`. */
 async function seedAccount(records: AccountRecords = {}): Promise<Credentials> {
@@ -13,7 +13,7 @@ async function seedAccount(records: AccountRecords = {}): Promise<Credentials> {
   const { uid } = await getAuth().createUser(credentials);
 
   const batch = getFirestore().batch();
-  for (const [collection, collectionRecords] of Object.entries(withOnboardingCompleted(records))) {
+  for (const [collection, collectionRecords] of Object.entries(addOnboardingRecord(records))) {
     for (const record of collectionRecords) {
       const document = getFirestore().doc(`users/${uid}/${collection}/${record.id}`);
       batch.set(document, { ...record, userId: uid, syncedAt: FieldValue.serverTimestamp() });

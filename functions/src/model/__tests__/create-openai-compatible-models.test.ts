@@ -29,7 +29,7 @@ function applyToFirstRequest(handler: ChatHandler): ChatHandler {
   return (response, request) => (request.index === 0 ? handler : sendRecipe)(response, request);
 }
 
-async function generateThroughAdapter(handler: ChatHandler, deadlineMs = LONG_DEADLINE_MS) {
+async function generateSetThroughAdapter(handler: ChatHandler, deadlineMs = LONG_DEADLINE_MS) {
   const server = await startModelServer(handler);
   const { recipeModel } = createOpenAiCompatibleModels(server.settings);
   const result = await generateRecipeSet(recipeModel, createGenerationRequest(), 0, createDeadline(deadlineMs)).finally(
@@ -43,7 +43,7 @@ const sendStalledBody: ChatHandler = (response) =>
 
 describe('requests', () => {
   it('sends the key, the model id and a strict JSON schema', async () => {
-    const { requests } = await generateThroughAdapter(sendRecipe);
+    const { requests } = await generateSetThroughAdapter(sendRecipe);
 
     expect(requests[0]).toMatchObject({
       path: '/v1/chat/completions',
@@ -59,7 +59,7 @@ describe('requests', () => {
   });
 
   it('reports the token counts of the response', async () => {
-    const { calls } = await generateThroughAdapter(sendRecipe);
+    const { calls } = await generateSetThroughAdapter(sendRecipe);
 
     expect(calls[0]).toMatchObject({ status: 'accepted', inputTokenCount: 900, outputTokenCount: 277 });
   });
@@ -67,7 +67,7 @@ describe('requests', () => {
   it('accepts a response without usage', async () => {
     const choices = [{ finish_reason: 'stop', message: { content: RECIPE_JSON } }];
 
-    const { calls } = await generateThroughAdapter(
+    const { calls } = await generateSetThroughAdapter(
       applyToFirstRequest((response) => sendJson(response, 200, { choices })),
     );
 
@@ -108,14 +108,14 @@ describe.each<[string, string, ChatHandler]>([
   ],
 ])('a reply with %s', (_, expectedCode, handler) => {
   it('is retried to complete the set', async () => {
-    const { recipes, calls } = await generateThroughAdapter(applyToFirstRequest(handler));
+    const { recipes, calls } = await generateSetThroughAdapter(applyToFirstRequest(handler));
 
     expect(recipes).toHaveLength(6);
     expect(formatCallCodes(calls)).toBe(expectedCode);
   });
 
   it('is not an endpoint failure', async () => {
-    const { recipes, calls } = await generateThroughAdapter(handler);
+    const { recipes, calls } = await generateSetThroughAdapter(handler);
 
     expect(recipes).toEqual([]);
     expect(hasEndpointFailed(calls)).toBe(false);
@@ -128,7 +128,7 @@ describe('endpoint failures', () => {
     ['status 500', 'http_500', createErrorHandler(500)],
     ['a closed connection', 'connection_failed', (response) => response.destroy()],
   ])('retries after %s', async (_, expectedCode, handler) => {
-    const { recipes, calls } = await generateThroughAdapter(applyToFirstRequest(handler));
+    const { recipes, calls } = await generateSetThroughAdapter(applyToFirstRequest(handler));
 
     expect(recipes).toHaveLength(6);
     expect(formatCallCodes(calls)).toBe(expectedCode);
@@ -153,7 +153,7 @@ describe('endpoint failures', () => {
       (response) => response.writeHead(200, { 'content-type': 'application/json' }).end('{'),
     ],
   ])('does not retry after %s', async (_, expectedCode, handler) => {
-    const { calls, requests } = await generateThroughAdapter(handler);
+    const { calls, requests } = await generateSetThroughAdapter(handler);
 
     expect(requests).toHaveLength(6);
     expect(formatCallCodes(calls)).toBe(expectedCode);
@@ -161,7 +161,7 @@ describe('endpoint failures', () => {
   });
 
   it('stops after three attempts per recipe when status 500 persists', async () => {
-    const { calls, requests } = await generateThroughAdapter(createErrorHandler(500, { 'retry-after': '0' }));
+    const { calls, requests } = await generateSetThroughAdapter(createErrorHandler(500, { 'retry-after': '0' }));
 
     expect(requests).toHaveLength(18);
     expect(hasEndpointFailed(calls)).toBe(true);
@@ -173,14 +173,14 @@ describe('the deadline', () => {
     ['stalled headers', () => undefined],
     ['a stalled body', sendStalledBody],
   ])('ends %s as an endpoint failure', async (_, handler) => {
-    const { calls } = await generateThroughAdapter(handler, 200);
+    const { calls } = await generateSetThroughAdapter(handler, 200);
 
     expect(formatCallCodes(calls)).toBe('deadline_exceeded');
     expect(hasEndpointFailed(calls)).toBe(true);
   });
 
   it('keeps the other recipes when one body stalls', async () => {
-    const { recipes } = await generateThroughAdapter(applyToFirstRequest(sendStalledBody), SHORT_DEADLINE_MS);
+    const { recipes } = await generateSetThroughAdapter(applyToFirstRequest(sendStalledBody), SHORT_DEADLINE_MS);
 
     expect(recipes).toHaveLength(5);
   });
@@ -189,7 +189,7 @@ describe('the deadline', () => {
     // The third request outlasts the deadline, so the three queued behind it never start.
     const serveSequentially: ChatHandler = (response, request) => request.index < 2 && sendRecipe(response, request);
 
-    const { recipes, calls } = await generateThroughAdapter(serveSequentially, SHORT_DEADLINE_MS);
+    const { recipes, calls } = await generateSetThroughAdapter(serveSequentially, SHORT_DEADLINE_MS);
 
     expect(recipes).toHaveLength(2);
     expect(calls.filter((call) => call.code === 'deadline_exceeded')).toHaveLength(4);

@@ -16,7 +16,7 @@ import { satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
 import { ALLERGENS, DIETS, type Restrictions } from '@domain/profile/profile';
 import { findIngredientConflicts } from '../find-ingredient-conflicts';
 
-const PARAMETERS = { seed: 1, numRuns: 1000 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 
 const entries = CATALOG_FAMILIES.flatMap((family) => family.entries);
 const everydayFoodArbitrary = fc.constantFrom(...EVERYDAY_FOOD_NAMES);
@@ -45,7 +45,7 @@ describe('a canonical name', () => {
           listConflictReasons(name, restrictions),
         );
       }),
-      PARAMETERS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -54,7 +54,7 @@ describe('a canonical name', () => {
       fc.property(nameArbitrary, (name) => {
         expect(getCanonicalName(getCanonicalName(name))).toBe(getCanonicalName(name));
       }),
-      PARAMETERS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -63,7 +63,7 @@ describe('a canonical name', () => {
       fc.property(nameArbitrary, (name) => {
         expect(satisfiesIngredient(getCanonicalName(name), name)).toBe(true);
       }),
-      PARAMETERS,
+      PROPERTY_OPTIONS,
     );
   });
 });
@@ -85,7 +85,7 @@ describe('every catalog entry', () => {
 
         expect(traits).toEqual(expect.arrayContaining([...getIngredient(name).traits]));
       }),
-      PARAMETERS,
+      PROPERTY_OPTIONS,
     );
   });
 });

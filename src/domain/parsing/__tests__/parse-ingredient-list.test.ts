@@ -1,7 +1,7 @@
 import { parseIngredientList } from '../parse-ingredient-list';
 
 /** Returns the items of `text` as "displayName=quantity unit", joined by " | ". */
-function parseToSummary(text: string) {
+function summarizeParsedItems(text: string) {
   return parseIngredientList(text)
     .map(({ displayName, quantity, unit }) =>
       quantity === null ? displayName : `${displayName}=${quantity} ${unit ?? ''}`.trim(),
@@ -31,7 +31,7 @@ describe('parseIngredientList', () => {
     ['leek and potato, leek and potato soup', 'leek | potato | leek and potato soup'],
     ['milk - bread - eggs', 'milk | bread | eggs'],
   ])('splits "%s" at its delimiters', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it.each([
@@ -49,7 +49,7 @@ describe('parseIngredientList', () => {
     ['2x milk, 3eggs', 'milk=2 | eggs=3'],
     ['2 cloves garlic, 3 cloves, 4 garlic cloves', 'garlic=2 clove | cloves=3 | garlic=4 clove'],
   ])('reads the leading amounts of "%s"', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it.each([
@@ -64,7 +64,7 @@ describe('parseIngredientList', () => {
     ['pasta 500 g gluten-free, eggs 6 (free range)', 'pasta gluten-free=500 g | eggs (free range)=6'],
     ['garlic: 3 cloves', 'garlic=3 clove'],
   ])('reads the trailing amounts of "%s"', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it.each([
@@ -84,7 +84,7 @@ describe('parseIngredientList', () => {
     ['what should we make for dinner with leeks and ham', 'leeks | ham'],
     ['two eggs and half an onion', 'eggs=2 | onion=0.5'],
   ])('splits the transcript "%s"', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it.each([
@@ -115,9 +115,9 @@ describe('parseIngredientList', () => {
     'jalapeño',
     'constructor',
   ])('reads "%s" as one name, with or without an amount', (name) => {
-    expect(parseToSummary(name)).toBe(name);
-    expect(parseToSummary(`2 packs ${name}`)).toBe(`${name}=2 pack`);
-    expect(parseToSummary(`• ${name} 2`)).toBe(`${name}=2`);
+    expect(summarizeParsedItems(name)).toBe(name);
+    expect(summarizeParsedItems(`2 packs ${name}`)).toBe(`${name}=2 pack`);
+    expect(summarizeParsedItems(`• ${name} 2`)).toBe(`${name}=2`);
   });
 
   it.each([
@@ -128,7 +128,7 @@ describe('parseIngredientList', () => {
     ['lemons ricotta, rice', 'lemons | ricotta | rice'],
     ['lemon ricotta ham, rice', 'lemon | ricotta | ham | rice'],
   ])('joins adjacent foods in the written text "%s" only if they can be a compound', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it.each([
@@ -148,7 +148,7 @@ describe('parseIngredientList', () => {
     ['comma-separated columns', 'Item,Qty,Unit\n"eggs",6,\n"milk",2,l'],
     ['non-breaking and zero-width spaces', '6\u00a0eggs\u200b\n2\u00a0l\u00a0milk'],
   ])('returns only the items of a list with %s', (_description, text) => {
-    expect(parseToSummary(text)).toBe('eggs=6 | milk=2 l');
+    expect(summarizeParsedItems(text)).toBe('eggs=6 | milk=2 l');
   });
 
   it.each([
@@ -161,13 +161,13 @@ describe('parseIngredientList', () => {
     ['milk\n- eggs', 'milk | eggs'],
     ['- milk\nzorblax\n- eggs', 'milk | zorblax | eggs'],
   ])('keeps the text of %j that it cannot interpret', (text, expectedSummary) => {
-    expect(parseToSummary(text)).toBe(expectedSummary);
+    expect(summarizeParsedItems(text)).toBe(expectedSummary);
   });
 
   it('leaves range and length validation to the caller', () => {
     const longName = 'z'.repeat(61);
 
-    expect(parseToSummary(`0 eggs, 10000 g rice, ${longName}`)).toBe(`eggs=0 | rice=10000 g | ${longName}`);
+    expect(summarizeParsedItems(`0 eggs, 10000 g rice, ${longName}`)).toBe(`eggs=0 | rice=10000 g | ${longName}`);
   });
 
   it.each(['', ' \n\t', ', ;', '•', 'i have'])('returns no items for %j', (text) => {

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { searchIngredients } from '@domain/ingredients/search-ingredients';
 import { MAX_NAME_LENGTH } from '@domain/limits';
-import { capitalize } from '@presentation/i18n/format-text';
+import { capitalizeText } from '@presentation/i18n/format-text';
 import { Chip } from './chip';
 import { ChipScroller } from './chip-groups';
 
@@ -25,8 +25,8 @@ export function FoodSuggestions({ query, onSelect }: FoodSuggestionsProps): Reac
       {suggestions.map(({ label, ingredient }) => (
         <Chip
           key={label}
-          label={`${ingredient.emoji} ${capitalize(label)}`}
-          aria-label={capitalize(label)}
+          label={`${ingredient.emoji} ${capitalizeText(label)}`}
+          aria-label={capitalizeText(label)}
           onPress={() => onSelect(label)}
         />
       ))}

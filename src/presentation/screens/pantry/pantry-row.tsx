@@ -14,7 +14,7 @@ import { FoodTile } from '@presentation/base/widgets/food-tile';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Row } from '@presentation/base/widgets/layout';
 import { commonText } from '@presentation/i18n/common-text';
-import { capitalize, joinLabels } from '@presentation/i18n/format-text';
+import { capitalizeText, joinLabels } from '@presentation/i18n/format-text';
 import { pantryText } from '@presentation/i18n/pantry-text';
 import { useProfile, useSession, useToday } from '@presentation/session/session-context';
 import { deleteItemWithUndo } from './delete-item-with-undo';
@@ -39,7 +39,7 @@ export const PantryRow = memo(function PantryRow({ item, onEdit }: PantryRowProp
   const session = useSession();
   const profile = useProfile();
   const badges = listBadges(item, useToday(), profile.hemisphere);
-  const name = capitalize(item.displayName);
+  const name = capitalizeText(item.displayName);
   const amount = formatAmount(item, profile.units);
   const warning = getItemWarning(item, profile);
   const warningText = warning && pantryText.warnings[warning];

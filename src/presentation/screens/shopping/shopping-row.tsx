@@ -12,7 +12,7 @@ import { Button } from '@presentation/base/widgets/button';
 import { DeletableRow } from '@presentation/base/widgets/deletable-row';
 import { Icon } from '@presentation/base/widgets/icon';
 import { commonText } from '@presentation/i18n/common-text';
-import { capitalize, joinLabels } from '@presentation/i18n/format-text';
+import { capitalizeText, joinLabels } from '@presentation/i18n/format-text';
 import { shoppingText } from '@presentation/i18n/shopping-text';
 import { useRecipeCheck } from '@presentation/recipes/recipe-hooks';
 import { useProfile, useRecords, useSession } from '@presentation/session/session-context';
@@ -53,7 +53,7 @@ export function ShoppingRow({ line, onMoveToPantry }: ShoppingRowProps): ReactEl
   const session = useSession();
   const recipeTitles = useRecipeTitles(line);
   const amounts = formatLineAmounts(line, useProfile().units);
-  const name = capitalize(line.name);
+  const name = capitalizeText(line.name);
   const isChecked = line.items[0].checked;
   const detail = isChecked ? amounts : recipeTitles;
 

@@ -22,7 +22,7 @@ function ShoppingList({
   movableItems: ShoppingItem[];
 }): ReactElement {
   const session = useSession();
-  const move = useAction(
+  const moveAction = useAction(
     (movedItems: readonly ShoppingItem[]) => moveItemsWithNotice(session, movedItems),
     showErrorNotice,
   );
@@ -31,14 +31,14 @@ function ShoppingList({
       variant="tonal"
       icon="basket-outline"
       label={shoppingText.moveAllToPantry}
-      onPress={() => move.run(movableItems)}
+      onPress={() => moveAction.run(movableItems)}
     />
   );
   return (
     <SectionList
       sections={sections.map(({ id, lines }) => ({ label: shoppingText.sections[id], items: lines }))}
       getKey={(line) => line.items[0].id}
-      renderRow={(line) => <ShoppingRow line={line} onMoveToPantry={move.run} />}
+      renderRow={(line) => <ShoppingRow line={line} onMoveToPantry={moveAction.run} />}
       footer={movableItems.length > 1 ? moveAllButton : null}
     />
   );

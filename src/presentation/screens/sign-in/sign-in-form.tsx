@@ -45,14 +45,14 @@ export function SignInForm({ auth }: { auth: AuthGateway }): ReactElement {
     setFieldErrors((currentErrors) => ({ ...currentErrors, [field]: null }));
   }
 
-  function sendIfValid(request: AuthRequest, errors: CredentialErrors): void {
+  function sendRequestIfValid(request: AuthRequest, errors: CredentialErrors): void {
     setFieldErrors(errors);
     if (!errors.email && !errors.password) run(request);
   }
 
   function submitCredentials(): void {
     const errors = { email: validateEmail(email), password: validatePassword(values.password, isNewAccount) };
-    sendIfValid({ kind: submitKind, credentials: { ...values, email } }, errors);
+    sendRequestIfValid({ kind: submitKind, credentials: { ...values, email } }, errors);
   }
 
   function toggleMode(): void {
@@ -77,7 +77,7 @@ export function SignInForm({ auth }: { auth: AuthGateway }): ReactElement {
             label={accountText.forgotPassword}
             disabled={isPending}
             isBusy={pendingKind === 'passwordReset'}
-            onPress={() => sendIfValid({ kind: 'passwordReset', email }, { email: validateEmail(email) })}
+            onPress={() => sendRequestIfValid({ kind: 'passwordReset', email }, { email: validateEmail(email) })}
           />
         )}
       </Row>

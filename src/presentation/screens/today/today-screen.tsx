@@ -9,7 +9,7 @@ import { Chip } from '@presentation/base/widgets/chip';
 import { ChipScroller } from '@presentation/base/widgets/chip-groups';
 import { Screen, ScreenBody, ScreenHeader, TAB_SCREEN_EDGES } from '@presentation/base/widgets/screen';
 import { Section } from '@presentation/base/widgets/section';
-import { capitalize, formatLongDate } from '@presentation/i18n/format-text';
+import { capitalizeText, formatLongDate } from '@presentation/i18n/format-text';
 import { todayText } from '@presentation/i18n/today-text';
 import { useProfile, useSession, useToday } from '@presentation/session/session-context';
 import { PickSection } from './pick-section';
@@ -28,7 +28,7 @@ function SeasonSection(): ReactElement {
     <Section label={todayText.seasonSection}>
       <ChipScroller>
         {ingredients.map((ingredient) => {
-          const name = capitalize(getListName(ingredient.name, UNKNOWN_AMOUNT));
+          const name = capitalizeText(getListName(ingredient.name, UNKNOWN_AMOUNT));
           return (
             <Chip
               key={name}

@@ -13,7 +13,7 @@ import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Row } from '@presentation/base/widgets/layout';
 import { ListRow } from '@presentation/base/widgets/list-row';
 import { addItemsText } from '@presentation/i18n/add-items-text';
-import { capitalize, joinLabels } from '@presentation/i18n/format-text';
+import { capitalizeText, joinLabels } from '@presentation/i18n/format-text';
 import { pantryText } from '@presentation/i18n/pantry-text';
 import { useProfile } from '@presentation/session/session-context';
 import { describeOutcome, OutcomeNote } from '../outcome-note';
@@ -31,7 +31,7 @@ interface ReviewRowSummaryProps {
 export function ReviewRowSummary({ row, outcome, onEdit, onRemove }: ReviewRowSummaryProps): ReactElement {
   const { units } = useProfile();
   const { item, confidence } = row;
-  const name = capitalize(item.displayName);
+  const name = capitalizeText(item.displayName);
   // A rejected amount is shown as it was entered, so that the error makes sense.
   const amount = outcome.kind === 'invalid' ? row.amountText : formatAmount(item, units);
   const location = pantryText.locations[item.location];

@@ -10,7 +10,7 @@ import { ChipWrap } from '@presentation/base/widgets/chip-groups';
 import { FoodSuggestions } from '@presentation/base/widgets/food-suggestions';
 import { Column } from '@presentation/base/widgets/layout';
 import { commonText } from '@presentation/i18n/common-text';
-import { capitalize } from '@presentation/i18n/format-text';
+import { capitalizeText } from '@presentation/i18n/format-text';
 import { formatTerm, profileText } from '@presentation/i18n/profile-text';
 import { useSession } from '@presentation/session/session-context';
 import type { TermInput } from './use-term-input';
@@ -33,7 +33,7 @@ function TermChips({ input: { kind, savedTerms } }: { input: TermInput }): React
         <Chip
           key={term}
           role="checkbox"
-          label={capitalize(formatTerm(term))}
+          label={capitalizeText(formatTerm(term))}
           isSelected={savedTerms.includes(term)}
           onPress={() => toggleTerm(term)}
         />
@@ -41,7 +41,7 @@ function TermChips({ input: { kind, savedTerms } }: { input: TermInput }): React
       {typedTerms.map((term) => (
         <Chip
           key={term}
-          label={capitalize(formatTerm(term))}
+          label={capitalizeText(formatTerm(term))}
           aria-label={profileText.formatRemoveTerm(formatTerm(term))}
           trailingIcon="close"
           isSelected

@@ -17,12 +17,12 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement 
   const deletion = useAction(useSessionStore().deleteAccount);
 
   // The sheet stays open during the request, so that a failure is displayed.
-  function closeUnlessPending(): void {
+  function closeSheetUnlessPending(): void {
     if (!deletion.isPending) onClose();
   }
 
   return (
-    <Sheet onClose={closeUnlessPending}>
+    <Sheet onClose={closeSheetUnlessPending}>
       <ConfirmationPage
         text={accountText.deleteWarning}
         isBusy={deletion.isPending}

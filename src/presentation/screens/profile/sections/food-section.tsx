@@ -7,7 +7,7 @@ import { Button } from '@presentation/base/widgets/button';
 import { CardList } from '@presentation/base/widgets/card';
 import { Section } from '@presentation/base/widgets/section';
 import { commonText } from '@presentation/i18n/common-text';
-import { capitalize } from '@presentation/i18n/format-text';
+import { capitalizeText } from '@presentation/i18n/format-text';
 import { formatTerm, profileText } from '@presentation/i18n/profile-text';
 import { useProfile, useRecords } from '@presentation/session/session-context';
 import { DietEditor } from '../editors/diet-editor';
@@ -25,13 +25,13 @@ function TermSheet({ kind, onClose }: { kind: TermKind; onClose: () => void }): 
   const input = useTermInput(kind);
   const { title, hint } = profileText.terms[kind];
 
-  function saveAndClose(): void {
+  function saveTermsAndClose(): void {
     if (input.submitText(input.text)) onClose();
   }
 
   return (
     <Sheet onClose={onClose} hasUnsavedInput={input.text.trim() !== ''}>
-      <SheetPage title={title} subtitle={hint} footer={<Button label={commonText.done} onPress={saveAndClose} />}>
+      <SheetPage title={title} subtitle={hint} footer={<Button label={commonText.done} onPress={saveTermsAndClose} />}>
         <TermEditor input={input} />
       </SheetPage>
     </Sheet>
@@ -70,7 +70,7 @@ export function FoodSection(): ReactElement {
             key={kind}
             icon={icon}
             label={profileText.terms[kind].title}
-            detail={capitalize(listProfileTerms(records, kind).map(formatTerm).join(', ')) || profileText.none}
+            detail={capitalizeText(listProfileTerms(records, kind).map(formatTerm).join(', ')) || profileText.none}
             onPress={() => setOpenSheet(kind)}
           />
         ))}

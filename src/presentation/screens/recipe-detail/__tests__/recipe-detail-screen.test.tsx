@@ -17,7 +17,7 @@ function renderWithEggs(quantity: number) {
   return renderRecipeDetail(EGG_RECIPE, { pantry: [createPantryItem({ displayName: 'eggs', quantity })] });
 }
 
-async function leaveToTab(tabName: string) {
+async function goBackAndOpenTab(tabName: string) {
   await pressButton('Back');
   await openTab(tabName);
 }
@@ -56,7 +56,7 @@ describe('missing items', () => {
     await renderWithEggs(1);
 
     await doubleTapButton('Add missing to list');
-    await leaveToTab('Shopping');
+    await goBackAndOpenTab('Shopping');
 
     expect(screen.getByLabelText('Eggs, 3, Weeknight supper')).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('I cooked this', () => {
 
     await doubleTapButton('I cooked this');
     await pressButton('Leave pantry as it is');
-    await leaveToTab('Profile');
+    await goBackAndOpenTab('Profile');
 
     expect(screen.getByLabelText('Cooked history, 1 meal')).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('I cooked this', () => {
     await pressButton('I cooked this');
 
     await doubleTapButton('Update pantry');
-    await leaveToTab('Pantry');
+    await goBackAndOpenTab('Pantry');
 
     expect(screen.getByLabelText('Eggs, 8')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('I cooked this', () => {
     await pressButton('Update pantry');
 
     await pressButton('Undo');
-    await leaveToTab('Pantry');
+    await goBackAndOpenTab('Pantry');
 
     expect(screen.getByLabelText(`Eggs, ${quantity}`)).toBeOnTheScreen();
   });
