@@ -1,4 +1,4 @@
-import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { calculateNutrition } from '@domain/nutrition/calculate-nutrition';
 import type { Nutrition, RecipeContent } from '@domain/recipes/recipe';
 import type { RecipeRequest } from '@functions/model/recipe-model';
@@ -41,8 +41,7 @@ function listComponents({ template, assignments, servings }: Dish, request: Reci
 function listSeasonings({ template, assignments }: Dish, { restrictions }: RecipeRequest): DishComponent[] {
   if (template.isSweet) return [];
   return SEASONING_NAMES.filter(
-    (name) =>
-      findIngredientConflicts(name, restrictions).length === 0 && !assignments.some(({ food }) => food.name === name),
+    (name) => isIngredientAllowed(name, restrictions) && !assignments.some(({ food }) => food.name === name),
   ).map((name) => ({
     food: describeFood(name, null),
     slotName: 'seasonings',

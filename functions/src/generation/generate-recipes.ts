@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import type { GenerateRecipesRequest, GenerateRecipesResponse } from '@domain/api/generate-recipes';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { isStaple } from '@domain/ingredients/staples';
 import { createRecipeRecord } from '@domain/recipes/create-recipe-record';
 import { createCallableError } from '../callable/create-callable-error';
@@ -9,7 +10,6 @@ import type { HandlerDependencies } from '../callable/handler-dependencies';
 import { createDeadline } from '../model/deadline';
 import { formatCallCodes, hasEndpointFailed } from '../model/model-call';
 import { generateRecipeSet } from './generate-recipe-set';
-import { isUsableFood } from './list-usable-items';
 
 export async function generateRecipes(
   { quotaStore, recipeModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
@@ -18,7 +18,7 @@ export async function generateRecipes(
 ): Promise<GenerateRecipesResponse> {
   const startTime = getTime();
   const deadline = createDeadline(deadlineMs);
-  if (!request.pantry.some(({ name }) => !isStaple(name) && isUsableFood(name, request.profile))) {
+  if (!request.pantry.some(({ name }) => !isStaple(name) && isIngredientAllowed(name, request.profile))) {
     const message = 'Every item of pantry is a staple, is not food or conflicts with profile';
     throw createCallableError({ code: 'no_usable_items' }, message);
   }

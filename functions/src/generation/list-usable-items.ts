@@ -1,8 +1,7 @@
 import type { GenerateRecipesRequest, RequestPantryItem } from '@domain/api/generate-recipes';
-import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { getMatchName, listSatisfiedNames } from '@domain/ingredients/satisfies-ingredient';
 import { isInSeason } from '@domain/ingredients/seasons';
-import type { Restrictions } from '@domain/profile/profile';
 import { addAmounts } from '@domain/quantities/amount-arithmetic';
 
 export interface UsableItem extends RequestPantryItem {
@@ -15,10 +14,6 @@ const PRIORITY_FLAGS = ['starred', 'isExpiringSoon', 'onSale', 'isSeasonal', 'is
 
 export function hasPriority(item: UsableItem): boolean {
   return PRIORITY_FLAGS.some((flag) => item[flag]);
-}
-
-export function isUsableFood(name: string, restrictions: Restrictions): boolean {
-  return findIngredientConflicts(name, restrictions).length === 0;
 }
 
 function comparePriority(first: UsableItem, second: UsableItem): number {
@@ -43,7 +38,7 @@ function mergeItemsByName(pantry: readonly RequestPantryItem[]): RequestPantryIt
 export function listUsableItems({ pantry, profile, month }: GenerateRecipesRequest): UsableItem[] {
   const preferredNames = new Set(profile.preferred.map(getMatchName));
   return mergeItemsByName(pantry)
-    .filter((item) => isUsableFood(item.name, profile))
+    .filter((item) => isIngredientAllowed(item.name, profile))
     .map((item) => ({
       ...item,
       isSeasonal: isInSeason(item.name, month, profile.hemisphere),

@@ -1,10 +1,11 @@
 import type { GenerateRecipesRequest } from '@domain/api/generate-recipes';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { getMatchName, listSatisfiedNames } from '@domain/ingredients/satisfies-ingredient';
 import { MAX_MISSING_COUNT } from '@domain/limits';
 import type { RecipeRequest } from '../model/recipe-model';
 import { getFlavour } from './get-flavour';
-import { hasPriority, isUsableFood, listUsableItems, type UsableItem } from './list-usable-items';
+import { hasPriority, listUsableItems, type UsableItem } from './list-usable-items';
 import { planDishes, type DishPlan } from './plan-dishes';
 import { distributeValues, getCyclicElement } from './round-robin';
 
@@ -18,7 +19,7 @@ function listPriorityNames(items: readonly UsableItem[], { profile, filters }: G
 
   const availableNames = new Set(items.flatMap((item) => listSatisfiedNames(item.name)));
   const missingPreferredNames = profile.preferred.filter(
-    (name) => !availableNames.has(getMatchName(name)) && isUsableFood(name, profile),
+    (name) => !availableNames.has(getMatchName(name)) && isIngredientAllowed(name, profile),
   );
   return [...pantryNames, ...missingPreferredNames];
 }

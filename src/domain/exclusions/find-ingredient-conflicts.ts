@@ -38,3 +38,7 @@ export function findIngredientConflicts(ingredientName: string, restrictions: Re
   }
   return conflicts;
 }
+
+export function isIngredientAllowed(ingredientName: string, restrictions: Restrictions): boolean {
+  return findIngredientConflicts(ingredientName, restrictions).length === 0;
+}

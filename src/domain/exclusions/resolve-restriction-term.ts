@@ -2,7 +2,7 @@ import { analyzeName } from '@domain/ingredients/analyze-name';
 import type { Ingredient } from '@domain/ingredients/ingredient';
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import { suggestCorrections } from '@domain/ingredients/search-ingredients';
-import { normalizePhrase } from '@domain/ingredients/tokenize-words';
+import { normalizeCaseAndSpacing, normalizePhrase } from '@domain/ingredients/tokenize-words';
 import { GROUP_WORDS } from './data/group-words';
 
 export type RestrictionKind = 'allergy' | 'dislike';
@@ -72,7 +72,7 @@ export function resolveRestrictionTerm(text: string, kind: RestrictionKind): Ter
   }
   return {
     status: 'unresolved',
-    term: text.trim().replace(/\s+/g, ' ').toLowerCase(),
+    term: normalizeCaseAndSpacing(text),
     suggestions: listSuggestions(text),
   };
 }

@@ -76,6 +76,10 @@ export function isMeatOrSeafood({ category }: Ingredient): boolean {
   return category === 'meat' || category === 'poultry' || category === 'fish' || category === 'shellfish';
 }
 
+export function isDairy({ category }: Ingredient): boolean {
+  return category === 'dairy' || category === 'cheese';
+}
+
 export function isCarbohydrateFlag(trait: Trait): boolean {
   return trait === 'starch' || trait === 'sugar';
 }

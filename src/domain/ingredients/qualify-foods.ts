@@ -1,5 +1,5 @@
 import { getIngredient } from './catalog';
-import { isMeatOrSeafood, type Ingredient, type Trait } from './ingredient';
+import { isDairy, isMeatOrSeafood, type Ingredient, type Trait } from './ingredient';
 import type { Segment } from './segment-text';
 
 /** A food in a text, with the effect of its qualifiers. */
@@ -63,8 +63,7 @@ function listQualifierScopes(segments: readonly Segment[]): (readonly Segment[])
 /** Returns the allergens of the usual plant version of `ingredient`: vegan pepperoni is made of soy and wheat. */
 function listSubstituteAllergens(ingredient: Ingredient, traitsToClear: readonly Trait[]): Trait[] {
   if (isMeatOrSeafood(ingredient) && traitsToClear.includes('meat')) return ['soy', 'gluten'];
-  const isDairy = ingredient.category === 'dairy' || ingredient.category === 'cheese';
-  return isDairy && traitsToClear.includes('milk') ? ['soy', 'tree_nut'] : [];
+  return isDairy(ingredient) && traitsToClear.includes('milk') ? ['soy', 'tree_nut'] : [];
 }
 
 export function qualifyFood(segment: Segment, traitsToClear: readonly Trait[]): QualifiedFood {

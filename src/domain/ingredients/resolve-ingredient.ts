@@ -3,7 +3,7 @@ import { analyzeName, findMainFood, type NameAnalysis } from './analyze-name';
 import type { Ingredient } from './ingredient';
 import { memoizeByKey } from './memoize';
 import type { Segment } from './segment-text';
-import { joinWords } from './tokenize-words';
+import { joinWords, normalizeCaseAndSpacing } from './tokenize-words';
 
 /** Returns the main food in `name`, even if other words are unknown. */
 export function resolveIngredient(name: string): Ingredient | null {
@@ -65,5 +65,5 @@ export const getCanonicalName = memoizeByKey((name): string => {
     !hasOverlappingFoods(analysis) &&
     rewrittenName.length <= MAX_NAME_LENGTH &&
     serializeMeaning(analyzeName(rewrittenName)) === serializeMeaning(analysis);
-  return isRewritable ? rewrittenName : name.trim().replace(/\s+/g, ' ').toLowerCase();
+  return isRewritable ? rewrittenName : normalizeCaseAndSpacing(name);
 });

@@ -57,3 +57,8 @@ export function joinWords(tokens: readonly WordToken[]): string {
 export function normalizePhrase(text: string): string {
   return PLAIN_PHRASE_PATTERN.test(text) ? text : joinWords(tokenizeWords(text));
 }
+
+/** Unlike normalizePhrase, keeps accents and punctuation, so the result can be stored and displayed. */
+export function normalizeCaseAndSpacing(text: string): string {
+  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}

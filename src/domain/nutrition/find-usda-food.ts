@@ -1,5 +1,5 @@
 import { analyzeName } from '@domain/ingredients/analyze-name';
-import { isMeatOrSeafood, type Ingredient, type IngredientCategory } from '@domain/ingredients/ingredient';
+import { isDairy, isMeatOrSeafood, type Ingredient, type IngredientCategory } from '@domain/ingredients/ingredient';
 import type { QualifiedFood } from '@domain/ingredients/qualify-foods';
 import type { Unit } from '@domain/quantities/amount';
 import type { Nutrition } from '@domain/recipes/recipe';
@@ -60,7 +60,7 @@ const COMPOSITION_DESCRIPTORS: ReadonlySet<string> = new Set([
 /** True for "vegan salami" or "dairy-free brie". */
 function isImitation({ ingredient, clearedTraits }: QualifiedFood): boolean {
   if (isMeatOrSeafood(ingredient)) return clearedTraits.includes('meat');
-  return (ingredient.category === 'dairy' || ingredient.category === 'cheese') && clearedTraits.includes('milk');
+  return isDairy(ingredient) && clearedTraits.includes('milk');
 }
 
 /** Returns null unless `name` denotes one catalog food in its usual composition: "almond croissant" does not. */

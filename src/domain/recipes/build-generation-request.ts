@@ -1,5 +1,5 @@
 import type { GenerateRecipesRequest, RequestPantryItem } from '@domain/api/generate-recipes';
-import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { MAX_RECENT_TITLE_COUNT, MAX_REQUEST_PANTRY_COUNT } from '@domain/limits';
 import { getMonthNumber } from '@domain/local-date';
 import { getFreshness } from '@domain/pantry/freshness';
@@ -34,7 +34,7 @@ export function buildGenerationRequest(input: GenerationInput): GenerateRecipesR
   const { pantry, profile, recentTitles, filters, today } = input;
   return {
     pantry: pantry
-      .filter((item) => findIngredientConflicts(item.name, profile).length === 0)
+      .filter((item) => isIngredientAllowed(item.name, profile))
       .filter((item) => item.starred || getFreshness(item, today) !== 'past_date')
       .map((item) => createRequestItem(item, today))
       .sort(compareByPriority)

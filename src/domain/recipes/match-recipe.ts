@@ -1,4 +1,4 @@
-import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { getMatchName, listSatisfiedNames, satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
 import { isInSeason } from '@domain/ingredients/seasons';
 import { isStaple } from '@domain/ingredients/staples';
@@ -46,7 +46,7 @@ export function createMatchContext<Item extends StockItem>(
   profile: Profile,
   month: number,
 ): MatchContext<Item> {
-  const usableItems = pantry.filter((item) => findIngredientConflicts(item.name, profile).length === 0);
+  const usableItems = pantry.filter((item) => isIngredientAllowed(item.name, profile));
   const indexEntries = usableItems
     .flatMap((item) => listSatisfiedNames(item.name).map((matchName, depth) => ({ item, matchName, depth })))
     .sort((first, second) => first.depth - second.depth);
