@@ -39,6 +39,10 @@ export function needsFoodName({ displayName }: Pick<ItemForm, 'displayName'>): b
   return displayName.trim() !== '' && !isKnownIngredient(displayName);
 }
 
+export function hasUnknownFoodName(form: ItemForm): boolean {
+  return needsFoodName(form) && form.foodName.trim() !== '' && !isKnownIngredient(form.foodName);
+}
+
 /**
  * Returns `item` with the fields that the user changed; null when the amount is unreadable. An amount that was not
  * changed keeps its exact value, although the form displays it converted and rounded.

@@ -1,3 +1,4 @@
+import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { findRecipeConflicts } from '@domain/exclusions/find-recipe-conflicts';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import type { Restrictions } from '@domain/profile/profile';
@@ -54,12 +55,13 @@ export function rankRecipes(
     .sort(compareRankedRecipes);
 }
 
-/** Returns the starred items of `pantry` that none of `rankedRecipes` uses. */
+/** Returns the starred items of `pantry` that `restrictions` allow and none of `rankedRecipes` uses. */
 export function listUnusedStarredItems(
   pantry: readonly PantryItem[],
   rankedRecipes: readonly RankedRecipe[],
+  restrictions: Restrictions,
 ): PantryItem[] {
   const ingredientMatches = rankedRecipes.flatMap(({ match }) => match.ingredients);
   const usedItems = new Set(ingredientMatches.flatMap(({ pantryItems }) => pantryItems));
-  return pantry.filter((item) => item.starred && !usedItems.has(item));
+  return pantry.filter((item) => item.starred && !usedItems.has(item) && isIngredientAllowed(item.name, restrictions));
 }

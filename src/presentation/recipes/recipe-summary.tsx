@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { calculateDietTags } from '@domain/exclusions/calculate-diet-tags';
-import type { Diet } from '@domain/profile/profile';
 import type { RecipeMatch } from '@domain/recipes/match-recipe';
 import type { Recipe } from '@domain/recipes/recipe';
+import { selectDietTags } from '@domain/recipes/select-diet-tags';
 import { listMissingPurchases } from '@domain/shopping/missing-purchases';
 import { mergeShoppingLines } from '@domain/shopping/shopping-lines';
 import { ICON_SIZES } from '@presentation/base/theme/tokens';
@@ -15,13 +15,6 @@ import { commonText } from '@presentation/i18n/common-text';
 import { profileText } from '@presentation/i18n/profile-text';
 import { recipeText } from '@presentation/i18n/recipe-text';
 import { useProfile } from '@presentation/session/session-context';
-
-/** Returns the user's own diet and the commonly sought ones, without those that another tag implies. */
-function selectDietTags(tags: readonly Diet[], ownDiet: Diet): Diet[] {
-  const strictestTag = (['vegan', 'vegetarian', 'pescatarian'] as const).find((diet) => tags.includes(diet));
-  const candidates = [strictestTag, ownDiet, 'gluten_free', strictestTag === 'vegan' ? undefined : 'dairy_free'];
-  return tags.filter((diet) => candidates.includes(diet));
-}
 
 function Fact({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (

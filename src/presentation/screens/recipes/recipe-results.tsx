@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
 import { RECENTLY_COOKED_DAYS } from '@domain/limits';
 import { listUnusedStarredItems, rankRecipes, type RankedRecipe } from '@domain/recipes/rank-recipes';
 import { listCookedTitles } from '@domain/recipes/recent-titles';
@@ -31,10 +30,7 @@ function GenerateButton({ label }: { label: string }): ReactElement {
 
 function UnusedStarsBanner({ rankedRecipes }: { rankedRecipes: readonly RankedRecipe[] }): ReactElement | null {
   const profile = useProfile();
-  // Pantry already explains a starred item that conflicts with the profile.
-  const names = listUnusedStarredItems(usePantry(), rankedRecipes)
-    .filter((item) => findIngredientConflicts(item.name, profile).length === 0)
-    .map((item) => item.displayName);
+  const names = listUnusedStarredItems(usePantry(), rankedRecipes, profile).map((item) => item.displayName);
   return names.length === 0 ? null : <Banner icon="star-outline" message={recipeText.formatUnusedStars(names)} />;
 }
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { editPantryItem } from '@application/pantry/pantry-actions';
-import { isKnownIngredient } from '@domain/ingredients/resolve-ingredient';
 import { estimateUseByDate } from '@domain/pantry/freshness';
-import { applyItemChanges, createItemForm, needsFoodName, type ItemForm } from '@domain/pantry/item-form';
+import { applyItemChanges, createItemForm, hasUnknownFoodName, type ItemForm } from '@domain/pantry/item-form';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import { planEdit, type SaveOutcome } from '@domain/pantry/plan-pantry-changes';
 import { UNREADABLE_AMOUNT_OUTCOME } from '@domain/pantry/review-row';
@@ -40,7 +39,7 @@ export function useItemForm(item: PantryItem, onSaved: () => void): ItemFormStat
   return {
     form,
     hasChanges: Object.keys(changes).length > 0,
-    isFoodNameUnknown: needsFoodName(form) && form.foodName.trim() !== '' && !isKnownIngredient(form.foodName),
+    isFoodNameUnknown: hasUnknownFoodName(form),
     outcome: editedItem === null ? UNREADABLE_AMOUNT_OUTCOME : planEdit(pantry, editedItem).outcome,
     estimatedDate: editedItem && estimateUseByDate(editedItem),
     changeFields: (fields) => setChanges({ ...changes, ...fields }),
