@@ -5,7 +5,6 @@ import { write } from 'firebase-functions/logger';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/v2/https';
 import { generateRecipesRequestSchema, type GenerateRecipesResponse } from '@domain/api/generate-recipes';
 import { recognizeImagesRequestSchema, type Detection } from '@domain/api/recognize-images';
-import { MODEL_DEADLINE_MS } from '@domain/limits';
 import { deleteAccount } from './account/delete-account';
 import type { HandlerDependencies } from './callable/handler-dependencies';
 import { parseRequestData, requireUserId } from './callable/read-request';
@@ -21,8 +20,7 @@ const RECOGNITION_OPTIONS: CallableOptions = { maxInstances: 10, concurrency: 16
 // The deletion of a large account continues after the app's own timeout.
 const DELETION_OPTIONS: CallableOptions = { maxInstances: 2, timeoutSeconds: 300 };
 
-export interface FunctionsOptions
-  extends Models, Partial<Pick<HandlerDependencies, 'deadlineMs' | 'getTime' | 'writeLog'>> {
+export interface FunctionsOptions extends Models, Partial<Pick<HandlerDependencies, 'getTime' | 'writeLog'>> {
   app: App;
   /** Bound to the two callables that use a model. */
   modelSecrets?: CallableOptions['secrets'];
@@ -40,7 +38,6 @@ export function createFunctions({ app, modelSecrets: secrets = [], ...options }:
     auth: getAuth(app),
     firestore,
     quotaStore: createQuotaStore(firestore),
-    deadlineMs: MODEL_DEADLINE_MS,
     getTime: Date.now,
     writeLog: write,
     ...options,

@@ -22,6 +22,7 @@ export const MAX_STEP_LENGTH = 500;
 export const MAX_REQUEST_PANTRY_COUNT = 500;
 export const MAX_RECENT_TITLE_COUNT = 60;
 export const CALLABLE_TIMEOUT_MS = 30_000;
+/** The time from the start of a callable's handler until its model calls are aborted. */
 export const MODEL_DEADLINE_MS = 24_000;
 export const DAILY_GENERATION_LIMIT = 40;
 export const DAILY_RECOGNITION_LIMIT = 30;

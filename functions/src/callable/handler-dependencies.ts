@@ -8,8 +8,6 @@ export interface HandlerDependencies extends Models {
   auth: Auth;
   firestore: Firestore;
   quotaStore: QuotaStore;
-  /** The time from the start of a handler until its model calls are aborted. */
-  deadlineMs: number;
   /** Returns epoch milliseconds. */
   getTime(): number;
   writeLog(entry: LogEntry): void;

@@ -3,6 +3,7 @@ import { crc32 } from 'node:zlib';
 import type { GenerateRecipesRequest, GenerateRecipesResponse } from '@domain/api/generate-recipes';
 import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { isStaple } from '@domain/ingredients/staples';
+import { MODEL_DEADLINE_MS } from '@domain/limits';
 import { createRecipeRecord } from '@domain/recipes/create-recipe-record';
 import { createCallableError } from '../callable/create-callable-error';
 import { createLogEntry } from '../callable/create-log-entry';
@@ -12,12 +13,12 @@ import { formatCallCodes, hasEndpointFailed } from '../model/model-call';
 import { generateRecipeSet } from './generate-recipe-set';
 
 export async function generateRecipes(
-  { quotaStore, recipeModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
+  { quotaStore, recipeModel, getTime, writeLog }: HandlerDependencies,
   userId: string,
   request: GenerateRecipesRequest,
 ): Promise<GenerateRecipesResponse> {
   const startTime = getTime();
-  const deadline = createDeadline(deadlineMs);
+  const deadline = createDeadline(MODEL_DEADLINE_MS);
   if (!request.pantry.some(({ name }) => !isStaple(name) && isIngredientAllowed(name, request.profile))) {
     const message = 'Every item of pantry is a staple, is not food or conflicts with profile';
     throw createCallableError({ code: 'no_usable_items' }, message);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Detection, RecognizeImagesRequest } from '@domain/api/recognize-images';
+import { MODEL_DEADLINE_MS } from '@domain/limits';
 import { getUserReference, updateExistingDocument } from '../account/account-documents';
 import { createCallableError } from '../callable/create-callable-error';
 import { createLogEntry } from '../callable/create-log-entry';
@@ -18,12 +19,12 @@ interface RecognitionJob {
 }
 
 export async function recognizeImages(
-  { firestore, quotaStore, visionModel, deadlineMs, getTime, writeLog }: HandlerDependencies,
+  { firestore, quotaStore, visionModel, getTime, writeLog }: HandlerDependencies,
   userId: string,
   { images }: RecognizeImagesRequest,
 ): Promise<Detection[]> {
   const startTime = getTime();
-  const deadline = createDeadline(deadlineMs);
+  const deadline = createDeadline(MODEL_DEADLINE_MS);
   validateImages(images);
 
   const job: RecognitionJob = {

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import type { AuthGateway, AuthUser } from '@application/ports/auth-gateway';
-import { AppError } from '@domain/app-error';
 
 /** Its id is the `userId` of the records in create-records.ts. */
 export const TEST_USER: AuthUser = { id: 'user-1', email: 'cook@example.com' };
@@ -10,8 +8,7 @@ export interface FakeAuthGateway extends AuthGateway {
   setUser(user: AuthUser | null): void;
 }
 
-export function createFakeAuthGateway(initialUser: AuthUser | null = null): FakeAuthGateway {
-  const accounts = new Map<string, { user: AuthUser; password: string }>();
+export function createFakeAuthGateway(initialUser: AuthUser | null): FakeAuthGateway {
   const listeners = new Set<(user: AuthUser | null) => void>();
   let currentUser = initialUser;
 
@@ -29,17 +26,8 @@ export function createFakeAuthGateway(initialUser: AuthUser | null = null): Fake
       });
       return () => listeners.delete(listener);
     },
-    async signInWithEmail({ email, password }) {
-      const account = accounts.get(email);
-      if (account?.password !== password) throw new AppError('invalid_credentials', `No account matches ${email}`);
-      setUser(account.user);
-    },
-    async createAccount({ email, password }) {
-      if (accounts.has(email)) throw new AppError('email_in_use', `${email} already has an account`);
-      const user = { id: randomUUID(), email };
-      accounts.set(email, { user, password });
-      setUser(user);
-    },
+    signInWithEmail: async () => setUser(TEST_USER),
+    createAccount: async () => setUser(TEST_USER),
     signInWithGoogle: async () => setUser(TEST_USER),
     sendPasswordReset: async () => undefined,
     signOut: async () => setUser(null),

@@ -5,7 +5,7 @@ export interface FakeNetworkMonitor extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
 }
 
-export function createFakeNetworkMonitor(isInitiallyOnline = true): FakeNetworkMonitor {
-  const store = createStore(() => isInitiallyOnline);
+export function createFakeNetworkMonitor(): FakeNetworkMonitor {
+  const store = createStore<boolean>(() => true);
   return { isOnline: store.getState, subscribe: store.subscribe, setOnline: (isOnline) => store.setState(isOnline) };
 }
