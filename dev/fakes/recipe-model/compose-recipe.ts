@@ -49,7 +49,7 @@ function selectBestRecipe(request: RecipeRequest): ComposedRecipe | null {
 }
 
 /**
- * Returns the best dish for `request`, or null if no template satisfies it. Before giving up it requires one food
+ * Returns the best dish for `request`, or null if no template satisfies it. The fallback requires one food
  * only, which serves required foods that exclude each other and a pantry of foods that no template accepts.
  */
 export function composeRecipe(request: RecipeRequest): ComposedRecipe | null {

@@ -32,7 +32,7 @@ const WEIGHTS = {
 
 const BASE_FOOD_KEYS = new Set<FoodKey | null>([...GRAINS, 'pasta', 'noodle', 'potato', 'tinned tomato']);
 
-/** More foods than this earn nothing, so that the longest ingredient list does not always win. */
+/** Caps usedCount in the score, so that the longest ingredient list does not always rank first. */
 const MAX_REWARDED_FOOD_COUNT = 5;
 
 function isInTitle(food: Food, { title }: RecipeOutline): boolean {

@@ -100,7 +100,9 @@ export function createSessionStore(dependencies: AppDependencies): SessionStore 
       isStarted = false;
       reportedUser = undefined;
       void handle?.close();
-      void enqueueTransition(async () => void (await closeSession()));
+      void enqueueTransition(async () => {
+        await closeSession();
+      });
     };
   }
 

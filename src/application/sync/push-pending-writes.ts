@@ -66,6 +66,7 @@ export function pushPendingWrites(
     startPushes();
   }
 
-  signal.addEventListener('abort', recordStore.subscribeToReplicas(startPushes));
+  const unsubscribe = recordStore.subscribeToReplicas(startPushes);
+  signal.addEventListener('abort', unsubscribe);
   startPushes();
 }

@@ -3,10 +3,10 @@ import { isKnownIngredient, isNonFood } from '@domain/ingredients/resolve-ingred
 import type { Restrictions } from '@domain/profile/profile';
 import type { StockItem } from './pantry-item';
 
-/** 'unknown_excluded': the name is unknown, and the profile has an allergy or a diet that it could break. */
+/** 'unknown_excluded': the name is unknown, and the profile has an allergy or a diet that it could violate. */
 type ItemWarning = 'non_food' | 'conflict' | 'unknown_excluded' | 'unknown';
 
-/** Returns why recipes may not use `item`. A conflict is reported only for a starred item, which promises use. */
+/** Returns why recipes may not use `item`. A conflict is reported only when `item.starred` is true. */
 export function getItemWarning(item: StockItem, restrictions: Restrictions): ItemWarning | null {
   if (isNonFood(item.name)) return 'non_food';
   const conflicts = findIngredientConflicts(item.name, restrictions);

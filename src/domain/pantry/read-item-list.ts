@@ -9,7 +9,7 @@ function disambiguatePepper(item: ParsedItem): ParsedItem {
   return isCountedPepper ? { ...item, name: 'bell pepper', displayName: 'bell pepper' } : item;
 }
 
-/** Parses a typed, pasted or spoken list, or returns why it is refused. */
+/** Parses a typed, pasted or spoken list, or returns the validation error. */
 export function readItemList(text: string): { items: ParsedItem[]; error: ListError | null } {
   if (text.length > MAX_INGREDIENT_TEXT_LENGTH) return { items: [], error: 'too_long' };
   const items = parseIngredientList(text).map(disambiguatePepper);

@@ -57,7 +57,8 @@ function readFraction(tokens: readonly Token[], index: number): ReadResult<numbe
   const denominator = DENOMINATOR_BY_WORD.get(word);
   const numerator = cardinal?.value ?? 1;
   // Without agreement in number the word belongs to a name: "chicken quarters", "2 half baguettes".
-  if (!denominator || word.endsWith('s') !== numerator > 1) return null;
+  const expectsPlural = numerator > 1;
+  if (!denominator || word.endsWith('s') !== expectsPlural) return null;
   const followingText = `${getTokenText(tokens, wordIndex + 1)} ${getTokenText(tokens, wordIndex + 2)}`;
   if (NAME_AFTER_FRACTION_PATTERN.test(followingText)) return null;
   return { value: numerator / denominator, nextIndex: wordIndex + 1 };

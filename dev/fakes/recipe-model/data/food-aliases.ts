@@ -1,7 +1,7 @@
 import type { FoodKey } from './foods';
 
 const ALIASES_BY_KEY: readonly [FoodKey | null, readonly string[]][] = [
-  // Cooking these like their parent would be silly or unsafe. Vegetables and fruit need a row or an alias of their own.
+  // The parent's cooking method is unsuitable or unsafe for these. Each vegetable and fruit needs its own row or alias.
   [null, ['vegetable', 'fruit', 'truffle', 'elderberry', 'rowan berry', 'sloe', 'ham hock', 'mung bean', 'silken tofu', 'ice']],
   [null, ['lasagne sheet', 'cannelloni', 'habanero', 'scotch bonnet', 'ghost pepper', 'bhut jolokia', 'carolina reaper']],
   [null, ['fish stock', 'fish stock cube', 'lobster stock', 'prawn stock', 'seafood stock', 'shellfish stock']],
