@@ -1,22 +1,10 @@
 import type { GenerateRecipesRequest, RequestPantryItem } from '@domain/api/generate-recipes';
-import { CATALOG_FAMILIES } from '@domain/ingredients/data/families';
+import { parseIngredientList } from '@domain/parsing/parse-ingredient-list';
 import type { RecipeContent } from '@domain/recipes/recipe';
 import { NO_FILTERS } from '@domain/recipes/recipe-filters';
 import type { ModelReply } from '@functions/model/model-reply';
 import type { RecipeRequest } from '@functions/model/recipe-model';
 import { createProfile } from '@tests/support/create-records';
-
-/** Returns `count` distinct food names, evenly spaced over the catalog. */
-export function listFoodNames(count: number) {
-  const entries = CATALOG_FAMILIES.filter(({ category }) => category !== 'non_food').flatMap(
-    (family) => family.entries,
-  );
-  const stride = Math.max(1, Math.floor(entries.length / count));
-  return entries
-    .filter((_, index) => index % stride === 0)
-    .slice(0, count)
-    .map(({ name }) => name);
-}
 
 export function createRequestItem(name: string, overrides: Partial<RequestPantryItem> = {}): RequestPantryItem {
   return { name, quantity: null, unit: null, starred: false, onSale: false, isExpiringSoon: false, ...overrides };
@@ -24,6 +12,12 @@ export function createRequestItem(name: string, overrides: Partial<RequestPantry
 
 export function createRequestItems(names: readonly string[], overrides: Partial<RequestPantryItem> = {}) {
   return names.map((name) => createRequestItem(name, overrides));
+}
+
+export function parseRequestItems(text: string, overrides: Partial<RequestPantryItem> = {}) {
+  return parseIngredientList(text).map(({ name, quantity, unit }) =>
+    createRequestItem(name, { quantity, unit, ...overrides }),
+  );
 }
 
 export function createGenerationRequest(overrides: Partial<GenerateRecipesRequest> = {}): GenerateRecipesRequest {

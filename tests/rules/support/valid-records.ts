@@ -1,26 +1,18 @@
 import type { RecordTypes } from '@domain/records/collections';
 import {
   createCookedEntry,
+  createDailyPick,
   createPantryItem,
+  createProfileRecord,
   createRecipe,
   createShoppingItem,
-  TEST_TIME,
 } from '@tests/support/create-records';
 
-const syncedFields = { userId: 'user-1', updatedAt: TEST_TIME, deleted: false };
-
 export const VALID_RECORDS: RecordTypes = {
-  profile: { ...syncedFields, id: 'allergy-1', kind: 'allergy', value: 'peanut' },
+  profile: createProfileRecord('allergy', 'peanut'),
   pantry: createPantryItem(),
   recipes: createRecipe(),
-  dailyPicks: {
-    ...syncedFields,
-    id: '2027-07-15',
-    date: '2027-07-15',
-    recipeId: 'recipe-1',
-    rerolls: 0,
-    offeredTitles: ['Omelette'],
-  },
+  dailyPicks: createDailyPick('2027-07-15', createRecipe()),
   cooked: createCookedEntry(),
   shopping: createShoppingItem(),
 };

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getLocalDate } from '@domain/local-date';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import {
@@ -11,7 +12,6 @@ import {
 } from '@tests/support/create-records';
 
 export const LONGEST_NAME = "Grandma Wilhelmina's extraordinarily piquant Christmas zwiba";
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createRecentItem(fields: Partial<PantryItem>) {
   return createPantryItem({ addedAt: Date.now(), ...fields });
@@ -21,7 +21,12 @@ function createPantry() {
   return [
     createRecentItem({ name: 'courgette', displayName: 'courgettes', quantity: 2, starred: true }),
     createRecentItem({ name: 'egg', displayName: 'eggs', quantity: 6 }),
-    createRecentItem({ name: 'spinach', quantity: 200, unit: 'g', useByDate: getLocalDate(Date.now() + DAY_MS) }),
+    createRecentItem({
+      name: 'spinach',
+      quantity: 200,
+      unit: 'g',
+      useByDate: getLocalDate(Date.now() + millisecondsInDay),
+    }),
     createRecentItem({ name: 'feta', quantity: 150, unit: 'g' }),
     createRecentItem({ name: 'basmati rice', quantity: 1, unit: 'kg', location: 'pantry' }),
     createRecentItem({ name: 'chickpea', displayName: 'chickpeas', quantity: 2, unit: 'can', location: 'pantry' }),
@@ -48,7 +53,12 @@ export function createFlaggedPantry() {
       onSale: true,
     }),
     createRecentItem({ name: 'peanut butter', starred: true }),
-    createRecentItem({ name: 'leek', quantity: 2, onSale: true, useByDate: getLocalDate(Date.now() - DAY_MS) }),
+    createRecentItem({
+      name: 'leek',
+      quantity: 2,
+      onSale: true,
+      useByDate: getLocalDate(Date.now() - millisecondsInDay),
+    }),
     createRecentItem({ name: 'bleach', location: 'pantry' }),
   ];
 }
@@ -82,7 +92,7 @@ export function createSampleAccount(): AccountRecords {
     pantry: createPantry(),
     recipes: [riceRecipe, peanutRecipe],
     cooked: [riceRecipe, peanutRecipe].map(({ id, title }) =>
-      createCookedEntry({ recipeId: id, title, cookedAt: Date.now() - DAY_MS }),
+      createCookedEntry({ recipeId: id, title, cookedAt: Date.now() - millisecondsInDay }),
     ),
     shopping: [
       createShoppingItem({ name: 'lemon', qty: 2, recipeId: riceRecipe.id }),

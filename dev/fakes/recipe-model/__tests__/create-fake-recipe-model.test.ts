@@ -1,13 +1,16 @@
 import type { GenerateRecipesRequest } from '@domain/api/generate-recipes';
 import { MODEL_DEADLINE_MS, RECIPE_SET_SIZE } from '@domain/limits';
-import { parseIngredientList } from '@domain/parsing/parse-ingredient-list';
 import { DIETS } from '@domain/profile/profile';
 import { isMetricUnit } from '@domain/quantities/convert-quantity';
 import { MEAL_TYPES } from '@domain/recipes/recipe';
 import { NO_FILTERS } from '@domain/recipes/recipe-filters';
 import { generateRecipeSet } from '@functions/generation/generate-recipe-set';
 import { createDeadline } from '@functions/model/deadline';
-import { createGenerationRequest, createRequestItem } from '@tests/functions/support/create-model-data';
+import {
+  createGenerationRequest,
+  createRequestItem,
+  parseRequestItems,
+} from '@tests/functions/support/create-model-data';
 import { createProfile } from '@tests/support/create-records';
 import { createFakeRecipeModel } from '../create-fake-recipe-model';
 
@@ -16,14 +19,10 @@ const ORDINARY_PANTRY =
   '6 eggs, 1 l milk, butter, 200 g cheddar, 2 chicken breasts, bacon, 3 onions, garlic, 4 carrots, 1 kg potatoes, ' +
   '4 tomatoes, 2 courgettes, spinach, 2 lemons, 3 bananas, rice, pasta, oats, bread, 2 cans chickpeas, peanut butter';
 
-function parsePantry(text: string) {
-  return parseIngredientList(text).map(({ name, quantity, unit }) => createRequestItem(name, { quantity, unit }));
-}
-
 async function generateSet(pantryText: string, overrides: Partial<GenerateRecipesRequest> = {}, rotationIndex = 0) {
   const request = createGenerationRequest({
     ...overrides,
-    pantry: [...(overrides.pantry ?? []), ...parsePantry(pantryText)],
+    pantry: [...(overrides.pantry ?? []), ...parseRequestItems(pantryText)],
   });
   const { recipes } = await generateRecipeSet(
     createFakeRecipeModel(),

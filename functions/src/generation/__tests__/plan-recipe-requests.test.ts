@@ -9,16 +9,16 @@ import {
   createGenerationRequest,
   createRequestItem,
   createRequestItems,
-  listFoodNames,
 } from '@tests/functions/support/create-model-data';
 import { createProfile } from '@tests/support/create-records';
+import { sampleFoodNames } from '@tests/support/sample-food-names';
 import { buildRecipeMessages } from '../../model/recipe-prompt';
 import { getFlavour } from '../get-flavour';
 import { MAX_REQUIRED_NAME_COUNT } from '../group-starred-names';
 import { MAX_PROMPT_ITEM_COUNT, planRecipeRequests } from '../plan-recipe-requests';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 100 };
-const FOOD_NAMES = listFoodNames(MAX_REQUEST_PANTRY_COUNT);
+const FOOD_NAMES = sampleFoodNames(MAX_REQUEST_PANTRY_COUNT);
 const MIXED_PANTRY = createRequestItems(['rice', 'egg', 'onion', 'banana']);
 
 function planRequests(overrides: Partial<GenerateRecipesRequest> = {}, rotationIndex = 0) {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import { flushPromises, launchMemoryDevice, type MemoryDevice } from '@tests/support/backend/memory-device';
@@ -6,7 +7,6 @@ import { createPantryItem, TEST_TIME } from '@tests/support/create-records';
 import { MAX_BACKOFF_MS, REQUEST_TIMEOUT_MS } from '../timeouts';
 
 const DEVICE_COUNT = 3;
-const DAY_MS = 86_400_000;
 const INITIAL_ITEMS = [createPantryItem({ id: 'initial-0' }), createPantryItem({ id: 'initial-1' })];
 
 const actionArbitrary = fc.oneof(
@@ -18,7 +18,10 @@ const actionArbitrary = fc.oneof(
   fc.record({ type: fc.constant('setMode'), mode: fc.constantFrom('available', 'hanging', 'failing') }),
   fc.record({ type: fc.constant('setWritesFailing'), isFailing: fc.boolean() }),
   // Few distinct offsets, so that equal updatedAt values are frequent.
-  fc.record({ type: fc.constant('setClock'), offsetMs: fc.constantFrom(-DAY_MS, 0, 2, 5, DAY_MS) }),
+  fc.record({
+    type: fc.constant('setClock'),
+    offsetMs: fc.constantFrom(-millisecondsInDay, 0, 2, 5, millisecondsInDay),
+  }),
   fc.record({ type: fc.constant('advanceTimers'), durationMs: fc.constantFrom(0, 1000, REQUEST_TIMEOUT_MS) }),
 );
 type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;

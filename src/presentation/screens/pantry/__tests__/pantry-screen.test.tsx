@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { selectionAsync } from 'expo-haptics';
 import { getLocalDate } from '@domain/local-date';
 import { renderApp, restartApp } from '@tests/support/app/render-app';
@@ -12,8 +13,6 @@ import {
   toggleCheckbox,
 } from '@tests/support/app/screen-actions';
 import { createPantryItem, createProfileRecord, TEST_TIME } from '@tests/support/create-records';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function renderPantry(...items) {
   return renderApp({ pantry: items.map(createPantryItem) });
@@ -31,8 +30,8 @@ describe('the pantry list', () => {
   it.each([
     [{ name: 'courgette' }, 'Courgette, In season'],
     [{ name: 'feta', onSale: true }, 'Feta, On sale'],
-    [{ name: 'milk', addedAt: TEST_TIME - 30 * DAY_MS }, 'Milk, Use soon'],
-    [{ name: 'feta', useByDate: getLocalDate(TEST_TIME - DAY_MS) }, 'Feta, Past your date'],
+    [{ name: 'milk', addedAt: TEST_TIME - 30 * millisecondsInDay }, 'Milk, Use soon'],
+    [{ name: 'feta', useByDate: getLocalDate(TEST_TIME - millisecondsInDay) }, 'Feta, Past your date'],
     [{ name: 'bleach' }, 'Bleach, Not food, so never used in recipes'],
   ])('describes %j as "%s"', async (item, expectedLabel) => {
     await renderPantry(item);
