@@ -14,6 +14,19 @@ function createNames(count: number) {
   return Array.from({ length: count }, (_, index) => `term${index}`);
 }
 
+/** Returns the log entries of a generation whose first reply is rejected for an allergen. */
+async function collectRejectionLog() {
+  const backend = createTestFunctions({
+    recipeModel: createStubRecipeModel((callIndex) =>
+      callIndex === 0 ? { ingredients: createIngredients(['peanut']) } : {},
+    ),
+  });
+  await backend.generateRecipes(
+    createGenerationRequest({ profile: createProfile({ diet: 'halal', allergies: ['peanut'] }) }),
+  );
+  return backend.logEntries;
+}
+
 describe('generateRecipes', () => {
   it('returns six recipe records that belong to the caller', async () => {
     const backend = createTestFunctions();
@@ -102,22 +115,20 @@ describe('generateRecipes', () => {
     expect(new Set(styles).size).toBe(5);
   });
 
-  it('logs durations, token counts and rejection codes, and no user content', async () => {
-    const backend = createTestFunctions({
-      recipeModel: createStubRecipeModel((callIndex) =>
-        callIndex === 0 ? { ingredients: createIngredients(['peanut']) } : {},
-      ),
-    });
+  it('logs durations, token counts and rejection codes', async () => {
+    const logEntries = await collectRejectionLog();
 
-    await backend.generateRecipes(
-      createGenerationRequest({ profile: createProfile({ diet: 'halal', allergies: ['peanut'] }) }),
-    );
-
-    expect(backend.logEntries).toMatchObject([{ resultCount: 6, inputTokenCount: 7 * 900, outputTokenCount: 7 * 277 }]);
-    expect(backend.logEntries[0]?.calls[0]).toMatchObject({
+    expect(logEntries).toMatchObject([{ resultCount: 6, inputTokenCount: 7 * 900, outputTokenCount: 7 * 277 }]);
+    expect(logEntries[0]?.calls[0]).toMatchObject({
       code: 'excluded_ingredient',
       durationMs: expect.any(Number),
     });
-    expect(JSON.stringify(backend.logEntries)).not.toMatch(/peanut|halal|rice|supper/i);
+  });
+
+  it('logs no user content', async () => {
+    const logEntries = await collectRejectionLog();
+
+    expect(logEntries).toHaveLength(1);
+    expect(JSON.stringify(logEntries)).not.toMatch(/peanut|halal|rice|supper/i);
   });
 });

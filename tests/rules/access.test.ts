@@ -69,13 +69,20 @@ describe.each([
   ['usage/2027-07-15', { generationCount: 40, recognitionCount: 0 }],
   ['recognitionJobs/job-1', { id: 'job-1', imageCount: 1, status: 'done', detections: [], error: null }],
 ])('%s', (relativePath, data) => {
-  it('allows the owner to read and denies the owner every write', async () => {
+  it('allows the owner to read', async () => {
+    const { userId, firestore } = createUser();
+    const reference = doc(firestore, 'users', userId, relativePath);
+    await writeAsServer(reference.path, data);
+
+    await assertSucceeds(getDoc(reference));
+  });
+
+  it('denies the owner every write', async () => {
     const { userId, firestore } = createUser();
     const reference = doc(firestore, 'users', userId, relativePath);
 
     await assertFails(setDoc(reference, data));
     await writeAsServer(reference.path, data);
-    await assertSucceeds(getDoc(reference));
     await assertFails(setDoc(reference, data));
     await assertFails(deleteDoc(reference));
   });

@@ -50,10 +50,15 @@ describe.each(DISH_TEMPLATES)('template $title', (template) => {
     expect(new Set([...slotNames, 'seasonings'])).toEqual(new Set([...Object.keys(template.slots), 'seasonings']));
   });
 
-  it('renders 4-7 complete steps with the fewest and with the most foods', () => {
-    for (const { title, steps } of recipes) {
+  it('renders 4-7 steps with the fewest and with the most foods', () => {
+    for (const { steps } of recipes) {
       expect(steps.length).toBeGreaterThanOrEqual(4);
       expect(steps.length).toBeLessThanOrEqual(7);
+    }
+  });
+
+  it('renders no placeholder syntax or incomplete phrase', () => {
+    for (const { title, steps } of recipes) {
       expect(`${title}. ${steps.join(' ')}`).not.toMatch(/[{}[\]]| [.,]|\b(the|with) (and|with|in|for)\b|with\./);
     }
   });

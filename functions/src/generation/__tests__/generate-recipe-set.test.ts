@@ -119,7 +119,7 @@ describe('generateRecipeSet', () => {
     expect(recipes).toHaveLength(6);
   });
 
-  it('gives the retry every reason at once', async () => {
+  it('includes every failed check in rejectionReason', async () => {
     const model = createStubRecipeModel((callIndex) =>
       callIndex === 0 ? { ingredients: createIngredients(['rice', 'peanut']) } : {},
     );

@@ -14,7 +14,7 @@ async function createSessionWithSet(records = {}) {
 }
 
 describe('regenerateRecipeSet', () => {
-  it('asks the server to avoid the current and the recently cooked titles', async () => {
+  it('sends the current and the recently cooked titles as recentTitles', async () => {
     const session = await createSessionWithSet({ cooked: [createCookedEntry({ title: 'Cooked supper' })] });
 
     await regenerateRecipeSet(session, NO_FILTERS);

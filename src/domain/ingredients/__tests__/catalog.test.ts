@@ -46,12 +46,12 @@ describe('catalog data', () => {
     expect(keys.filter((key, index) => key === keys[index - 1])).toEqual([]);
   });
 
-  it('has lower-case names within MAX_NAME_LENGTH', () => {
-    expect(
-      entries
-        .flatMap(listPhrases)
-        .filter((phrase) => phrase !== phrase.toLowerCase() || phrase.length > MAX_NAME_LENGTH),
-    ).toEqual([]);
+  it('has only lower-case names and synonyms', () => {
+    expect(entries.flatMap(listPhrases).filter((phrase) => phrase !== phrase.toLowerCase())).toEqual([]);
+  });
+
+  it('has no name or synonym longer than MAX_NAME_LENGTH', () => {
+    expect(entries.flatMap(listPhrases).filter((phrase) => phrase.length > MAX_NAME_LENGTH)).toEqual([]);
   });
 
   it('references only names of entries', () => {

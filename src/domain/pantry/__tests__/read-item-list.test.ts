@@ -10,7 +10,7 @@ describe('readItemList', () => {
     expect(readItemList(text).items).toMatchObject([{ name: expectedName }]);
   });
 
-  it('refuses text without an item', () => {
+  it('returns no_items for text without an item', () => {
     expect(readItemList(' , ; ').error).toBe('no_items');
   });
 });

@@ -14,11 +14,18 @@ beforeEach(() => {
 
 afterAll(dispose);
 
-it('resolves with a valid response and leaves no timer', async () => {
+it('resolves with a valid response', async () => {
   const detections = [{ name: 'tomato', confidence: 'high' }];
   fetchMock.mockResolvedValue(Response.json({ result: detections }));
 
   await expect(recognizeImages()).resolves.toEqual(detections);
+});
+
+it('leaves no timer after a response', async () => {
+  fetchMock.mockResolvedValue(Response.json({ result: [] }));
+
+  await recognizeImages();
+
   expect(jest.getTimerCount()).toBe(0);
 });
 

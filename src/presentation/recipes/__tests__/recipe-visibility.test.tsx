@@ -50,7 +50,7 @@ describe.each(SCREENS)('%s', (_name, openScreen) => {
   });
 });
 
-it.each([/^Favourites/, /^Cooked history/])('%s says how many recipes the profile hides', async (rowName) => {
+it.each([/^Favourites/, /^Cooked history/])('%s displays the number of hidden recipes', async (rowName) => {
   await renderApp({ ...RECORDS, profile: [createProfileRecord('diet', 'vegan')] });
 
   await openProfileRow(rowName);

@@ -46,7 +46,7 @@ it('adds the other photos when one is unreadable', async () => {
   expect(await screen.findByText('2 of 3 photos')).toBeOnTheScreen();
 });
 
-it('says so when no food is found', async () => {
+it('displays a message when the response has no detections', async () => {
   const { backendApi } = await renderWithPhoto();
   backendApi.recognizeImages.mockResolvedValue([]);
 

@@ -13,7 +13,7 @@ import {
 import { createPantryItem } from '@tests/support/create-records';
 
 describe('typing', () => {
-  it('refuses text past the length limit, and keeps it', async () => {
+  it('rejects text above the length limit without clearing the field', async () => {
     await renderApp();
     const text = 'egg, '.repeat(1001);
 
@@ -141,7 +141,7 @@ describe('voice', () => {
     expect(screen.getAllByLabelText(/^Edit (Eggs, 2|Spinach), Fridge$/)).toHaveLength(2);
   });
 
-  it('says so when nothing was heard', async () => {
+  it('displays a message when the transcript is empty', async () => {
     const { releaseButton } = await holdTalkButton();
 
     await releaseButton();

@@ -48,7 +48,7 @@ describe('the pantry list', () => {
     expect(screen.getByText('1 lb')).toBeOnTheScreen();
   });
 
-  it('says that a starred item conflicts with the profile', async () => {
+  it('warns that a starred item conflicts with the profile', async () => {
     await renderApp({
       pantry: [createPantryItem({ name: 'tahini' })],
       profile: [createProfileRecord('allergy', 'sesame')],
@@ -59,7 +59,7 @@ describe('the pantry list', () => {
     expect(screen.getByText("Can't use: conflicts with your profile")).toBeOnTheScreen();
   });
 
-  it('says that an unknown item is not used while an allergy is set', async () => {
+  it('warns that an unknown item is not used while an allergy is set', async () => {
     await renderApp({
       pantry: [createPantryItem({ name: 'zorblat' })],
       profile: [createProfileRecord('allergy', 'sesame')],
@@ -146,7 +146,7 @@ describe('the edit sheet', () => {
     expect(screen.getByLabelText(/^Rice, /)).toHaveTextContent(/1\.5 kg/);
   });
 
-  it('says before saving that the units of a renamed item cannot be added', async () => {
+  it('warns before saving that the units of a renamed item cannot be added', async () => {
     await renderPantry({ name: 'feta', quantity: 150, unit: 'g' }, { name: 'brie', quantity: 1, unit: 'pack' });
 
     await pressButton(/^Brie/);
@@ -160,7 +160,7 @@ describe('the edit sheet', () => {
     ['Amount', '10000', 'The amount can be at most 9,999.'],
     ['Amount', 'qq', 'Enter an amount such as 2, 500 g or ½ cup.'],
     ['Name', ' ', 'Enter a name.'],
-  ])('refuses the %s "%s" with its reason', async (label, text, expectedError) => {
+  ])('rejects the %s "%s" with its reason', async (label, text, expectedError) => {
     await renderPantry({ name: 'feta' });
 
     await pressButton('Feta');

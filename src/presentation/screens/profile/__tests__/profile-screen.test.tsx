@@ -50,7 +50,7 @@ describe('typed allergies', () => {
     expect(screen.getByLabelText('Allergies, Kiwi, zorblat')).toBeOnTheScreen();
   });
 
-  it('refuses a term of more than 60 characters', async () => {
+  it('rejects a term of more than 60 characters', async () => {
     await typeAllergy('z'.repeat(61));
 
     await pressButton(/^Keep "z/);
@@ -120,7 +120,7 @@ it('exports every record and the format version while offline', async () => {
 });
 
 describe('signing out', () => {
-  it('asks first when changes cannot be pushed', async () => {
+  it('requires confirmation when pending writes cannot be pushed', async () => {
     await setOnline(await renderProfile(), false);
     await selectRadio('Southern');
 

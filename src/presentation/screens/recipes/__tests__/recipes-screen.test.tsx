@@ -113,7 +113,7 @@ describe('generation', () => {
     expect(listRecipeCards()).toHaveLength(2);
   });
 
-  it('gives the local time at which a spent quota resets', async () => {
+  it('displays the local time at which an exceeded quota resets', async () => {
     const resetsAt = new Date(2027, 6, 15, 18).getTime();
 
     await failNextGeneration(new AppError('generation_quota_exceeded', 'resource-exhausted', { resetsAt }));
@@ -131,7 +131,7 @@ describe('generation', () => {
     expect(backendApi.generateRecipes).toHaveBeenCalledTimes(1);
   });
 
-  it('replaces the set on a pull', async () => {
+  it('replaces the set on pull-to-refresh', async () => {
     const { backendApi } = await renderRecipeSet([SLOW_RECIPE]);
     backendApi.generateRecipes.mockResolvedValue({ recipes: [QUICK_RECIPE] });
     const [scrollView] = screen.container.queryAll(({ props }) => props.refreshControl !== undefined);

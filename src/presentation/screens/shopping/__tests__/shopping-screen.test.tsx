@@ -9,7 +9,7 @@ async function renderShopping(items = [], records = {}) {
   return dependencies;
 }
 
-it('says "Nothing to buy" when the list is empty', async () => {
+it('displays "Nothing to buy" when the list is empty', async () => {
   await renderShopping();
 
   expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ async function renderAccount(pantry = [createPantryItem()], overrides = {}) {
   return dependencies;
 }
 
-it('says which expiring item the pick uses up', async () => {
+it('displays the expiring item that the pick uses', async () => {
   await renderAccount([createPantryItem({ name: 'spinach', useByDate: '2027-07-16' })]);
 
   await openTab('Today');
@@ -25,7 +25,7 @@ it('says which expiring item the pick uses up', async () => {
   expect(await screen.findByText('Uses up your spinach.')).toBeOnTheScreen();
 });
 
-it('asks for ingredients when the pantry is empty', async () => {
+it('displays the empty state when the pantry is empty', async () => {
   await renderAccount([]);
 
   await openTab('Today');
