@@ -106,7 +106,7 @@ export const PREPARED_FOODS: CatalogFamily = {
     { name: 'rendang', contains: ['beef', 'rendang paste'], emoji: '🍛' },
     { name: 'risotto', contains: ['stock', 'rice', 'butter', 'parmesan', 'white wine'], emoji: '🍚' },
     { name: 'roast potato', contains: ['potato'], emoji: '🥔', isCountable: true },
-    { name: 'salade niçoise', synonyms: ['niçoise salad'], contains: ['tuna', 'egg', 'anchovy', 'olive', 'potato'], emoji: '🥗' },
+    { name: 'salade niçoise', synonyms: ['niçoise salad'], contains: ['tuna', 'egg', 'anchovy', 'olive', 'potato', 'vinaigrette'], emoji: '🥗' },
     { name: 'samosa', contains: ['flour', 'potato', 'pea', 'onion', 'curry powder'], emoji: '🥟', isCountable: true },
     { name: 'sandwich', synonyms: ['toastie', 'butty'], contains: ['flour', 'bread', 'butter'], emoji: '🥪' },
     { name: 'sausage roll', synonyms: ['pig in a blanket', 'pig in blanket', 'toad in the hole'], contains: ['flour', 'sausage', 'butter', 'egg'], emoji: '🌭', isCountable: true },
