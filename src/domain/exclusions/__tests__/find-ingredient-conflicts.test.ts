@@ -96,6 +96,7 @@ describe('qualifiers', () => {
     ['nut-free almond cake', 'tree_nut'],
     ['nut-free satay sauce', 'peanut'],
     ['vegan butter or ghee', 'milk'],
+    ['vegan butter', 'tree_nut'],
     ['butter or vegan butter', 'milk'],
     ['milk (or dairy-free)', 'milk'],
     ['gluten-free pasta with breadcrumbs', 'gluten'],

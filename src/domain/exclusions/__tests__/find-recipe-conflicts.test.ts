@@ -44,7 +44,7 @@ describe('findRecipeConflicts', () => {
   it.each([
     ['coconut milk', 'Add the milk.'],
     ['gluten-free spaghetti', 'Drain the pasta, keeping some pasta water.'],
-    ['vegan butter, sugar', 'Cream the butter and sugar until creamy.'],
+    ['nut-free vegan butter, sugar', 'Cream the butter and sugar until creamy.'],
     ['soya yoghurt', 'Spoon over the yogurt.'],
     ['gluten-free bread', 'Pile onto the toast.'],
     ['tamari', 'Add the soy sauce.'],
