@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import devConfig from '@dev/app.config';
 
 const config = JSON.parse(execSync('npx expo config --type introspect --json', { encoding: 'utf8', stdio: 'pipe' }));
 const { ios, android } = config._internal.modResults;
@@ -11,6 +12,13 @@ function listAndroidNames(elements) {
 
 it('uses one application id on both platforms', () => {
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual(['com.sprigpot.app', 'com.sprigpot.app']);
+});
+
+it('gives the dev project the same ids, which Expo needs to open the development build', () => {
+  expect([devConfig.ios.bundleIdentifier, devConfig.android.package]).toEqual([
+    config.ios.bundleIdentifier,
+    config.android.package,
+  ]);
 });
 
 it('registers the application id as a scheme, for the Google sign-in redirect', () => {

@@ -30,6 +30,7 @@ export function createTestDependencies(records: AccountRecords = {}) {
     regionCode: 'GB',
     mediaStore: createMemoryMediaStore(),
     photoGateway: {
+      deleteFile: jest.fn(),
       pickImages: jest.fn(async () => []),
       encodeJpeg: jest.fn(async (uri: string) => ({ base64: readFileSync(uri, 'base64') })),
     },

@@ -41,7 +41,7 @@ export function listUsableItems({ pantry, profile, month }: GenerateRecipesReque
     .filter((item) => isIngredientAllowed(item.name, profile))
     .map((item) => ({
       ...item,
-      isSeasonal: isInSeason(item.name, month, profile.hemisphere),
+      isSeasonal: item.unit !== 'can' && isInSeason(item.name, month, profile.hemisphere),
       isPreferred: listSatisfiedNames(item.name).some((name) => preferredNames.has(name)),
     }))
     .sort(comparePriority);

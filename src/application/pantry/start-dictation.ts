@@ -1,21 +1,26 @@
 import type { SpeechFailure, SpeechRecognizer } from '@application/ports/speech-recognizer';
 import { applySpeechResult, EMPTY_TRANSCRIPT, formatTranscript } from '@domain/speech/transcript';
 
+export const FINAL_RESULT_TIMEOUT_MS = 1500;
+
 interface DictationListener {
   onChange(text: string): void;
-  /** Dictation has stopped. `text` is what was recognised before the failure. */
-  onFailure(failure: SpeechFailure, text: string): void;
+  /** Called once, with all recognised text, interim results included. `failure` is null after `stop`. */
+  onEnd(text: string, failure: SpeechFailure | null): void;
 }
 
 export interface Dictation {
-  /** Stops listening and returns all recognised text, interim results included. */
-  stop(): string;
+  /** Closes the microphone. Transcription lags speech, so the end follows within FINAL_RESULT_TIMEOUT_MS. */
+  stop(): void;
+  /** Ends at once, without calling the listener. */
+  cancel(): void;
 }
 
-/** Listens until `stop` is called, restarting `recognizer` whenever it ends at a pause. */
+/** Listens until it is stopped, restarting `recognizer` whenever it ends at a pause. */
 export function startDictation(recognizer: SpeechRecognizer, listener: DictationListener): Dictation {
   let transcript = EMPTY_TRANSCRIPT;
-  let abortRecognition = recognizer.start({ onResult: handleResult, onEnd: handleEnd });
+  let stopTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  let recognition = recognizer.start({ onResult: handleResult, onEnd: handleEnd });
 
   function handleResult(text: string, isFinal: boolean): void {
     transcript = applySpeechResult(transcript, text, isFinal);
@@ -24,14 +29,25 @@ export function startDictation(recognizer: SpeechRecognizer, listener: Dictation
 
   function handleEnd(failure: SpeechFailure | null): void {
     handleResult(transcript.interimUtterance, true);
-    if (failure === null) abortRecognition = recognizer.start({ onResult: handleResult, onEnd: handleEnd });
-    else listener.onFailure(failure, formatTranscript(transcript));
+    if (stopTimeoutId !== undefined) endDictation(null);
+    else if (failure !== null) endDictation(failure);
+    else recognition = recognizer.start({ onResult: handleResult, onEnd: handleEnd });
   }
 
-  return {
-    stop(): string {
-      abortRecognition();
-      return formatTranscript(transcript);
-    },
-  };
+  function endDictation(failure: SpeechFailure | null): void {
+    cancelDictation();
+    listener.onEnd(formatTranscript(transcript), failure);
+  }
+
+  function cancelDictation(): void {
+    clearTimeout(stopTimeoutId);
+    recognition.release();
+  }
+
+  function stopDictation(): void {
+    stopTimeoutId ??= setTimeout(() => endDictation(null), FINAL_RESULT_TIMEOUT_MS);
+    recognition.stop();
+  }
+
+  return { stop: stopDictation, cancel: cancelDictation };
 }

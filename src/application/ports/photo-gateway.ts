@@ -8,4 +8,6 @@ export interface PhotoGateway {
    * MAX_IMAGE_SIDE_PIXELS, and deletes the file. Rejects with an AppError.
    */
   encodeJpeg(uri: string): Promise<JpegImage>;
+  /** Deletes a temporary file that will not be encoded. */
+  deleteFile(uri: string): void;
 }

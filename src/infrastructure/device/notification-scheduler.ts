@@ -8,7 +8,7 @@ export function createNotificationScheduler(): NotificationScheduler {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldPlaySound: true,
-      shouldShowList: true,
+      shouldShowList: false,
       shouldShowBanner: false,
       shouldSetBadge: false,
     }),

@@ -15,6 +15,7 @@ async function renderJpeg(uri: string): Promise<ImageResult> {
 
 export function createPhotoGateway(deleteFile: (uri: string) => void): PhotoGateway {
   return {
+    deleteFile,
     async pickImages(maxCount) {
       const { assets } = await launchImageLibraryAsync({
         mediaTypes: 'images',

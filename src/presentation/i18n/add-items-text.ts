@@ -18,7 +18,7 @@ export const addItemsText = {
     example: '"I have two eggs, spinach and half an onion"',
     listening: 'Listening…',
     start: 'Hold to talk',
-    stop: 'Stop listening',
+    hint: 'Double-tap to start, and again to stop',
     failures: {
       permission_denied:
         "Sprigpot isn't allowed to use the microphone or speech recognition, so type your items instead.",

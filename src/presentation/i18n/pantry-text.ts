@@ -56,6 +56,7 @@ export const pantryText = {
     foodUnknown: 'Choose a food that we know from the suggestions, or leave this empty.',
     useBy: 'Use by',
     noDate: 'No date',
+    today: 'Today',
     tomorrow: 'Tomorrow',
     inThreeDays: 'In 3 days',
     inOneWeek: 'In a week',

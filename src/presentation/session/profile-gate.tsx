@@ -18,7 +18,7 @@ export function ProfileLoadingScreen(): ReactElement {
     <Screen>
       <ScreenBody>
         <MessageState emojis={['🌿']} title={title} message={isOnline ? message : offlineMessage}>
-          {isOnline && <ActivityIndicator color={palette.primary} aria-label={title} />}
+          {isOnline && <ActivityIndicator color={palette.primary} />}
           <Button variant="link" label={accountText.signOut} isBusy={signOut.isPending} onPress={signOut.request} />
         </MessageState>
       </ScreenBody>

@@ -6,8 +6,11 @@ export function createFakeSpeechRecognizer() {
     requestAccess: jest.fn(async (): Promise<SpeechFailure | null> => null),
     start(listener: SpeechListener) {
       activeListener = listener;
-      return () => {
-        activeListener = null;
+      return {
+        stop: jest.fn(),
+        release() {
+          activeListener = null;
+        },
       };
     },
     isListening: () => activeListener !== null,

@@ -1,47 +1,74 @@
 import { createFakeSpeechRecognizer } from '@tests/support/device/fake-speech-recognizer';
-import { startDictation } from '../start-dictation';
+import { FINAL_RESULT_TIMEOUT_MS, startDictation } from '../start-dictation';
+
+jest.useFakeTimers();
 
 function createDictation() {
   const recognizer = createFakeSpeechRecognizer();
-  return { recognizer, dictation: startDictation(recognizer, { onChange: jest.fn(), onFailure: jest.fn() }) };
+  const listener = { onChange: jest.fn(), onEnd: jest.fn() };
+  return { ...listener, recognizer, dictation: startDictation(recognizer, listener) };
 }
 
-describe('startDictation', () => {
-  it('returns "eggs" and "milk" once each when a pause finalises the first', () => {
-    const { recognizer, dictation } = createDictation();
+describe('the transcript', () => {
+  it('has "eggs" and "milk" once each when a pause finalises the first', () => {
+    const { recognizer, onChange } = createDictation();
 
     recognizer.emitInterimResult('eggs');
     recognizer.emitFinalResult('eggs');
     recognizer.emitInterimResult(' milk');
 
-    expect(dictation.stop()).toBe('eggs milk');
+    expect(onChange).toHaveBeenLastCalledWith('eggs milk');
   });
 
-  it('keeps listening when the recogniser ends at a pause', () => {
-    const { recognizer, dictation } = createDictation();
+  it('continues when the recogniser ends at a pause', () => {
+    const { recognizer, onChange } = createDictation();
 
     recognizer.emitInterimResult('eggs');
     recognizer.emitEnd();
     recognizer.emitFinalResult('milk');
 
-    expect(dictation.stop()).toBe('eggs milk');
+    expect(onChange).toHaveBeenLastCalledWith('eggs milk');
   });
 
   it('replaces an interim result with the next one', () => {
-    const { recognizer, dictation } = createDictation();
+    const { recognizer, onChange } = createDictation();
 
     recognizer.emitInterimResult('ex');
     recognizer.emitInterimResult('eggs milk');
 
-    expect(dictation.stop()).toBe('eggs milk');
+    expect(onChange).toHaveBeenLastCalledWith('eggs milk');
   });
 
   it.each(['eggs', ''])('ignores a further final result of "%s"', (repeatedText) => {
-    const { recognizer, dictation } = createDictation();
+    const { recognizer, onChange } = createDictation();
 
     recognizer.emitFinalResult('eggs');
     recognizer.emitFinalResult(repeatedText);
 
-    expect(dictation.stop()).toBe('eggs');
+    expect(onChange).toHaveBeenLastCalledWith('eggs');
+  });
+});
+
+describe('stop', () => {
+  it('ends once, with the words that are transcribed after it', () => {
+    const { recognizer, dictation, onEnd } = createDictation();
+    recognizer.emitInterimResult('eggs');
+
+    dictation.stop();
+    recognizer.emitFinalResult('eggs milk');
+    recognizer.emitEnd();
+    jest.runAllTimers();
+
+    expect(onEnd.mock.calls).toEqual([['eggs milk', null]]);
+  });
+
+  it('ends with the interim text when no final result arrives in time', () => {
+    const { recognizer, dictation, onEnd } = createDictation();
+    recognizer.emitInterimResult('eggs');
+
+    dictation.stop();
+    jest.advanceTimersByTime(FINAL_RESULT_TIMEOUT_MS);
+
+    expect(onEnd.mock.calls).toEqual([['eggs', null]]);
   });
 });

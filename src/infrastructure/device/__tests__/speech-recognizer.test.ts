@@ -1,8 +1,14 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { createSpeechRecognizer } from '../speech-recognizer';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-speech-recognition', () => ({
-  ExpoSpeechRecognitionModule: { addListener: jest.fn(), start: jest.fn(), abort: jest.fn() },
+  ExpoSpeechRecognitionModule: {
+    addListener: jest.fn(),
+    start: jest.fn(),
+    abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
+  },
 }));
 
 function startRecognizer(regionCode = 'GB') {
@@ -12,8 +18,8 @@ function startRecognizer(regionCode = 'GB') {
     return { remove: () => handlers.delete(eventName) };
   });
   const listener = { onResult: jest.fn(), onEnd: jest.fn() };
-  const abortRecognition = createSpeechRecognizer(regionCode).start(listener);
-  return { listener, abortRecognition, emitEvent: (eventName, event) => handlers.get(eventName)?.(event) };
+  const recognition = createSpeechRecognizer(regionCode).start(listener);
+  return { listener, recognition, emitEvent: (eventName, event) => handlers.get(eventName)?.(event) };
 }
 
 it.each([
@@ -31,10 +37,18 @@ it.each([
   expect(listener.onEnd.mock.calls).toEqual([[expectedFailure]]);
 });
 
-it('does not report the end that follows an abort', () => {
-  const { listener, abortRecognition, emitEvent } = startRecognizer();
+it('deactivates the iOS audio session on release', () => {
+  startRecognizer().recognition.release();
 
-  abortRecognition();
+  expect(ExpoSpeechRecognitionModule.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
+  });
+});
+
+it('does not report the end that follows a release', () => {
+  const { listener, recognition, emitEvent } = startRecognizer();
+
+  recognition.release();
   emitEvent('end');
 
   expect(listener.onEnd).not.toHaveBeenCalled();

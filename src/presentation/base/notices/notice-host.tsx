@@ -24,7 +24,8 @@ function NoticeBar({ notice: { message, action } }: { notice: Notice }): ReactEl
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={runNoticeAction}>
+        // Otherwise the toast's pan responder takes over any tap that moves by 2 points.
+        <Touchable cancelable={false} onPress={runNoticeAction}>
           <AppText variant="bodyHeavy" color="primaryInverse" align="center">
             {action.label}
           </AppText>
@@ -47,6 +48,7 @@ export function NoticeOutlet(): ReactElement {
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
+      swipeable={false}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration }}
     />

@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@presentation/i18n/common-text';
 import { NoticeOutlet } from '../notices/notice-host';
@@ -53,7 +53,6 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ onClose, hasUnsavedInput = false, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDismiss(): void {
@@ -67,10 +66,15 @@ export function Sheet({ onClose, hasUnsavedInput = false, children }: SheetProps
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
+      // A native dismissal animation would overlap the navigation that can follow a sheet, which can freeze iOS.
+      animationType="none"
       onRequestClose={handleDismiss}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView>
+        <Animated.View
+          entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}
@@ -99,7 +103,7 @@ export function Sheet({ onClose, hasUnsavedInput = false, children }: SheetProps
 }
 
 const useStyles = createStylesHook((palette) => ({
-  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  backdrop: { backgroundColor: palette.scrim },
   container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,

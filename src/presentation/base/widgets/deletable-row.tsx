@@ -19,8 +19,9 @@ export function DeletableRow({ onDelete, touchableProps, ...rowProps }: Deletabl
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function handleSwipe(): void {
-    // FlashList recycles this row for another item, which must start closed.
+    // FlashList recycles this row for another item, which must start closed. Only close() restores its taps.
     swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     onDelete();
   }
 
@@ -29,7 +30,8 @@ export function DeletableRow({ onDelete, touchableProps, ...rowProps }: Deletabl
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
-      onSwipeableOpen={handleSwipe}
+      // onSwipeableOpen waits for the animation, by when a scroll can have recycled this row.
+      onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <View style={styles.deletePanel}>

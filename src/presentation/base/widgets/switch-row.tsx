@@ -20,7 +20,7 @@ export function SwitchRow({ label, value, onValueChange }: SwitchRowProps): Reac
           {label}
         </AppText>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onValueChange}
           trackColor={{ false: palette.textMuted, true: palette.primary }}

@@ -72,6 +72,7 @@ export function CameraPanel({ disabled, onAddPhotos }: CameraPanelProps): ReactE
         <CameraView
           ref={cameraRef}
           facing="back"
+          responsiveOrientationWhenOrientationLocked
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setIsCameraReady(true)}
         />

@@ -46,6 +46,7 @@ export function PhotoThumbnails({ photos, disabled, onRemove }: PhotoThumbnailsP
 const useStyles = createStylesHook((palette) => ({
   slot: {
     flex: 1,
+    minWidth: 0,
     height: 76,
     borderRadius: RADII.button,
     borderWidth: 1,

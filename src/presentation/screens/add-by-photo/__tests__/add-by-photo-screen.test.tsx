@@ -91,6 +91,27 @@ it('keeps no image after the items are added', async () => {
   expect(mediaStore.images.size).toBe(0);
 });
 
+it('keeps no image whose encoding finishes after the screen closes', async () => {
+  const { photoGateway, mediaStore } = await renderWithPhoto();
+  const encoding = Promise.withResolvers();
+  photoGateway.encodeJpeg.mockReturnValue(encoding.promise);
+  await pressButton('Take photo');
+  await pressButton('Back');
+
+  await act(async () => encoding.resolve({ base64: '/9j/' }));
+
+  expect(mediaStore.images.size).toBe(0);
+});
+
+it('deletes the gallery copies past the limit', async () => {
+  const { photoGateway } = await renderWithPhoto();
+  photoGateway.pickImages.mockResolvedValue([fakeCamera.pictureUri, fakeCamera.pictureUri, 'excess.jpg']);
+
+  await pressButton('Choose from gallery');
+
+  expect(photoGateway.deleteFile.mock.calls).toEqual([['excess.jpg']]);
+});
+
 it('is disabled with a message while offline', async () => {
   await setOnline(await renderWithPhoto(), false);
 

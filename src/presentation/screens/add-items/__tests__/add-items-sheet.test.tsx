@@ -121,7 +121,13 @@ describe('voice', () => {
     const button = await screen.findByRole('button', { name: 'Hold to talk', disabled: false });
     await fireEvent(button, 'pressIn');
     await fireEvent(button, 'longPress');
-    return { speechRecognizer, releaseButton: () => fireEvent(button, 'pressOut') };
+
+    async function releaseButton() {
+      await fireEvent(button, 'pressOut');
+      await act(() => speechRecognizer.emitEnd());
+    }
+
+    return { speechRecognizer, releaseButton };
   }
 
   it('displays the live transcript', async () => {
@@ -172,7 +178,8 @@ describe('voice', () => {
 
     await runAccessibilityAction('Hold to talk', 'activate');
     await act(() => speechRecognizer.emitFinalResult('milk'));
-    await runAccessibilityAction('Stop listening', 'activate');
+    await runAccessibilityAction('Hold to talk', 'activate');
+    await act(() => speechRecognizer.emitEnd());
 
     expect(screen.getByLabelText('Edit Milk, Fridge')).toBeOnTheScreen();
   });

@@ -71,8 +71,9 @@ export function useReview(initialRows: ReviewRow[], onDone: () => void): Review 
     setMissedTextError(error);
     if (error !== null) return;
 
+    const location = isAllOnSale ? 'market' : chosenLocation;
     const addedRows = createPantryDrafts(session, items, 'manual').map((item) =>
-      createReviewRow({ ...item, location: chosenLocation ?? item.location, onSale: isAllOnSale }, null),
+      createReviewRow({ ...item, location: location ?? item.location, onSale: isAllOnSale }, null),
     );
     setRows([...rows, ...addedRows]);
     setMissedText('');

@@ -22,7 +22,7 @@ interface TalkButtonProps {
 export function TalkButton({ isListening, disabled, onStart, onStop }: TalkButtonProps): ReactElement {
   const styles = useStyles();
   const stopsOnReleaseRef = useRef(false);
-  const { start, stop, listening } = addItemsText.voice;
+  const { start, hint, listening } = addItemsText.voice;
 
   function handlePressIn(): void {
     stopsOnReleaseRef.current = isListening;
@@ -39,7 +39,9 @@ export function TalkButton({ isListening, disabled, onStart, onStop }: TalkButto
 
   return (
     <Touchable
-      aria-label={isListening ? stop : start}
+      // A constant label: a screen reader would speak a changed one into the open microphone.
+      aria-label={start}
+      accessibilityHint={hint}
       disabled={disabled}
       delayLongPress={HOLD_THRESHOLD_MS}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
@@ -48,6 +50,7 @@ export function TalkButton({ isListening, disabled, onStart, onStop }: TalkButto
       onPressOut={handlePressOut}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={isListening ? onStop : onStart}
+      onAccessibilityTap={isListening ? onStop : onStart}
       style={styles.button}
     >
       <View style={[styles.circle, isListening && styles.listeningCircle]}>

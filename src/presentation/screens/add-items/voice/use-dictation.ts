@@ -10,17 +10,17 @@ export interface DictationCallbacks {
 }
 
 interface DictationControls {
-  /** 'silent': the last attempt recognised nothing. */
-  status: 'requesting_access' | 'ready' | 'listening' | 'silent';
+  /** 'busy': waiting for access or for the last result. 'silent': the last attempt recognised nothing. */
+  status: 'busy' | 'ready' | 'listening' | 'silent';
   transcript: string;
-  start: () => void;
-  stop: () => void;
+  startListening: () => void;
+  stopListening: () => void;
 }
 
 /** Requests access on mount, so that the system prompt never interrupts a press. */
 export function useDictation({ onFinish, onFailure }: DictationCallbacks): DictationControls {
   const { speechRecognizer } = useSession().dependencies;
-  const [status, setStatus] = useState<DictationControls['status']>('requesting_access');
+  const [status, setStatus] = useState<DictationControls['status']>('busy');
   const [transcript, setTranscript] = useState('');
   const dictationRef = useRef<Dictation | null>(null);
 
@@ -35,21 +35,27 @@ export function useDictation({ onFinish, onFailure }: DictationCallbacks): Dicta
       () => handleAccess('unavailable'),
     );
     return () => {
-      dictationRef.current?.stop();
+      dictationRef.current?.cancel();
     };
   }, [speechRecognizer]);
 
-  function start(): void {
-    dictationRef.current ??= startDictation(speechRecognizer, { onChange: setTranscript, onFailure });
-    setStatus('listening');
-  }
-
-  function stop(): void {
-    const text = dictationRef.current?.stop() ?? '';
+  function handleEnd(text: string, failure: SpeechFailure | null): void {
     dictationRef.current = null;
-    if (text === '') setStatus('silent');
+    if (failure !== null) onFailure(failure, text);
+    else if (text === '') setStatus('silent');
     else onFinish(text);
   }
 
-  return { status, transcript, start, stop };
+  function startListening(): void {
+    dictationRef.current ??= startDictation(speechRecognizer, { onChange: setTranscript, onEnd: handleEnd });
+    setStatus('listening');
+  }
+
+  function stopListening(): void {
+    if (dictationRef.current === null) return;
+    setStatus('busy');
+    dictationRef.current.stop();
+  }
+
+  return { status, transcript, startListening, stopListening };
 }

@@ -16,7 +16,7 @@ interface VoicePageProps extends DictationCallbacks {
 }
 
 export function VoicePage({ onSwitchToTyping, ...callbacks }: VoicePageProps): ReactElement {
-  const { status, transcript, start, stop } = useDictation(callbacks);
+  const { status, transcript, startListening, stopListening } = useDictation(callbacks);
   return (
     <SheetPage
       title={voiceText.title}
@@ -25,9 +25,9 @@ export function VoicePage({ onSwitchToTyping, ...callbacks }: VoicePageProps): R
         <>
           <TalkButton
             isListening={status === 'listening'}
-            disabled={status === 'requesting_access'}
-            onStart={start}
-            onStop={stop}
+            disabled={status === 'busy'}
+            onStart={startListening}
+            onStop={stopListening}
           />
           <Button variant="link" label={addItemsText.typeInstead} onPress={() => onSwitchToTyping(transcript)} />
         </>

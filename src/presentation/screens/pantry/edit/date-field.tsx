@@ -13,6 +13,8 @@ import { pantryText } from '@presentation/i18n/pantry-text';
 import { useToday } from '@presentation/session/session-context';
 
 const editText = pantryText.edit;
+/** iOS has an inline calendar, which reports each change of month too. Android has a dialog. */
+const IS_PICKER_INLINE = Platform.OS === 'ios';
 
 interface DateFieldProps {
   date: string | null;
@@ -26,6 +28,7 @@ export function DateField({ date, estimatedDate, onChange }: DateFieldProps): Re
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const presets = [
     { label: editText.noDate, date: null },
+    { label: editText.today, date: today },
     { label: editText.tomorrow, date: addDaysToDate(today, 1) },
     { label: editText.inThreeDays, date: addDaysToDate(today, 3) },
     { label: editText.inOneWeek, date: addDaysToDate(today, 7) },
@@ -35,6 +38,11 @@ export function DateField({ date, estimatedDate, onChange }: DateFieldProps): Re
   function selectDate(selectedDate: string | null): void {
     setIsPickerOpen(false);
     onChange(selectedDate);
+  }
+
+  function handlePickerChange(value: Date): void {
+    setIsPickerOpen(IS_PICKER_INLINE);
+    onChange(getLocalDate(value.getTime()));
   }
 
   return (
@@ -60,10 +68,10 @@ export function DateField({ date, estimatedDate, onChange }: DateFieldProps): Re
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={IS_PICKER_INLINE ? 'inline' : 'default'}
           accentColor={palette.primary}
           value={parseISO(date ?? today)}
-          onValueChange={(_event, value) => selectDate(getLocalDate(value.getTime()))}
+          onValueChange={(_event, value) => handlePickerChange(value)}
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}

@@ -40,7 +40,7 @@ export function useTermInput(kind: TermKind): TermInput {
   }
 
   function getSaveError(terms: readonly string[]): string | null {
-    if (savedTerms.length + terms.length > MAX_PROFILE_TERM_COUNT) return profileText.tooManyTerms;
+    if (new Set([...savedTerms, ...terms]).size > MAX_PROFILE_TERM_COUNT) return profileText.tooManyTerms;
     const nameError = terms.map(validateName).find((termError) => termError !== null);
     return nameError ? pantryText.inputErrors[nameError] : null;
   }
