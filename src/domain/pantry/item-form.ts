@@ -35,6 +35,11 @@ export function createItemForm(item: PantryDraft, units: UnitSystem): ItemForm {
   };
 }
 
+/** A use-by date no longer applies once the item is frozen, so moving it to the freezer clears the field. */
+export function includeImpliedChanges(form: ItemForm, fields: Partial<ItemForm>): Partial<ItemForm> {
+  return fields.location === 'freezer' && form.location !== 'freezer' ? { ...fields, useByDate: null } : fields;
+}
+
 export function needsFoodName({ displayName }: Pick<ItemForm, 'displayName'>): boolean {
   return displayName.trim() !== '' && !isKnownIngredient(displayName);
 }

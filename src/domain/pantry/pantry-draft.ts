@@ -1,7 +1,10 @@
 import { resolveIngredient } from '@domain/ingredients/resolve-ingredient';
 import type { PantryDraft, PantryLocation } from './pantry-item';
 
-export type PantryEntry = Pick<PantryDraft, 'name' | 'displayName' | 'quantity' | 'unit'>;
+export interface PantryEntry extends Pick<PantryDraft, 'name' | 'displayName' | 'quantity' | 'unit'> {
+  /** Overrides the food's default location. */
+  location?: PantryLocation | undefined;
+}
 
 type PackagedFood = Pick<PantryEntry, 'displayName' | 'unit'>;
 
@@ -23,7 +26,7 @@ export function createPantryDraft(
   return {
     ...entry,
     ...fields,
-    location: getDefaultLocation(entry),
+    location: entry.location ?? getDefaultLocation(entry),
     starred: false,
     onSale: false,
     stockedAt: null,

@@ -61,6 +61,9 @@ export function assignAmounts(line: string, phrases: readonly Phrase[], isDelimi
       lastItem.nameText = `${lastItem.nameText} ${part.nameText}`.trim();
     } else if (part.nameText || !isTrailing || !lastItem?.nameText) {
       items.push(part);
+    } else if (lastItem.amount.quantity === 1 && /^[x×]/i.test(part.amountText)) {
+      // "tin of tuna x3"
+      lastItem.amount = { quantity: part.amount.quantity, unit: lastItem.amount.unit };
     } else if (lastItem.amountText) {
       // A second amount stays in the name: "2 tins tomatoes 400g".
       lastItem.nameText += ` ${part.amountText}`;

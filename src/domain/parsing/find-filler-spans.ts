@@ -7,6 +7,7 @@ const LOCATION =
 const FILLERS = [
   // Destinations and sources
   `(?:to|on|onto|in|into|from|at|for) (?:(?:the|my|our|a|this) )?(?:[a-z]+(?:'s)? )?(?:${LOCATION})`,
+  `(?:${LOCATION}):`,
   '(?:grocery|groceries|shopping) list|on (?:your|the) way(?: home| back)?|at home|on hand|in stock',
   '(?:for )?(?:today|tonight|tomorrow)',
   // Recipe questions
@@ -17,6 +18,7 @@ const FILLERS = [
   "(?:i|we)(?:'ve|'d|'ll|'m|'re|ve| am| are| would)?(?: like| think)?|there(?:'s|s| is| are)|let's see|let me see",
   "(?:can|could|would|will) (?:you|i|we)|remind me|remember|(?:don'?t|do not) forget",
   '(?:(?:ran|run|running) )?(?:out of|low on)',
+  "(?:don'?t|do not) have|haven'?t(?: got)?",
   "(?<!n't |not )(?:to )?(?:have|got|get|add|buy|bought|need|want|put|include|order|grab|pick(?:ed)? up)(?: me| us)?",
   "please|pls|thanks|thank you|that'?s (?:it|all)|hey|hi|hello|ok|okay|yeah|um+|uh+|erm?|hmm+|oh|ah|xx+",
   // Adverbs and determiners
@@ -27,8 +29,9 @@ const FILLERS = [
   '(?:more|extra) for [a-z]+|(?:juice|zest)(?: and (?:juice|zest))? (?:of|from)',
   'some|any|more|several|(?:a )?few|a little(?! gem)(?: bit)?(?: of)?|to taste|as needed',
   '(?:a )?(?:bit|lot|lots|loads|plenty|handful|splash|dash|drizzle|knob) of',
-  // Prices
-  String.raw`[£$€] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?€`,
+  // Prices, offers and dates
+  String.raw`on (?:sale|offer)|half price|\d for [£$€]?\d+|\(?(?:use by|best before) [a-z\d/ ]{1,20}\)?`,
+  String.raw`(?:[£$€] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?€|\d{1,2}p)(?: ?(?:/|per |an? )(?:lb|pound|kg|kilo)| each)?`,
 ];
 
 const FILLER_SOURCE = FILLERS.join('|').replace(/'/g, "['’]");

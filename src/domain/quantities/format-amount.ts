@@ -8,6 +8,7 @@ import { hasDenominator, removeFloatingPointError, roundToDenominator } from './
 
 const ABBREVIATED_UNITS = new Set<Unit>(['g', 'kg', 'oz', 'lb', 'ml', 'l', 'tsp', 'tbsp', 'fl_oz']);
 const DISPLAY_DENOMINATOR = 10_000;
+const MIN_ROUNDED_QUANTITY = 10;
 
 function appendUnit(quantityText: string, { quantity, unit }: KnownAmount): string {
   if (unit === null) return quantityText;
@@ -26,6 +27,12 @@ export function formatAmount(amount: Amount, units: UnitSystem): string {
   const fractionText = isFraction && !isMetricUnit(unit) ? formatQuantity(quantity, { vulgarFractions: true }) : null;
   // formatQuantity returns '' for 0.
   return appendUnit(fractionText || String(quantity), { quantity, unit });
+}
+
+/** As formatAmount, for an amount that scaling produced and no user typed: 52.5 g is "53 g". */
+export function formatScaledAmount({ quantity, unit }: Amount, units: UnitSystem): string {
+  const isRoundable = quantity !== null && quantity >= MIN_ROUNDED_QUANTITY && (unit === 'g' || unit === 'ml');
+  return formatAmount({ quantity: isRoundable ? Math.round(quantity) : quantity, unit }, units);
 }
 
 /** Returns `amount` for an edit field, unconverted, unrounded and in ASCII. `parseAmount` reads it back. */

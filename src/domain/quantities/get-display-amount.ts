@@ -76,5 +76,6 @@ export function getDisplayAmount(amount: KnownAmount, units: UnitSystem): KnownA
   const sharedMeasure = SHARED_MEASURES.find((measure) => measure.unit === unit);
   if (sharedMeasure) return isMeasurable(quantity, sharedMeasure) ? amount : roundToMeasure(amount, SHARED_MEASURES);
 
-  return units === 'metric' ? getMetricAmount(amount) : getUsAmount(amount);
+  // A British and a US pint differ by 20%, so pints are displayed as they were typed.
+  return units === 'metric' && unit !== 'pint' ? getMetricAmount(amount) : getUsAmount(amount);
 }

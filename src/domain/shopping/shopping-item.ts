@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { findIngredientConflicts } from '@domain/exclusions/find-ingredient-conflicts';
 import { isNonFood } from '@domain/ingredients/resolve-ingredient';
+import type { Restrictions } from '@domain/profile/profile';
 import { quantitySchema, unitSchema } from '@domain/quantities/amount';
 import { idSchema, nameSchema, syncedRecordSchema, timestampSchema } from '@domain/records/record-fields';
 
@@ -16,4 +18,9 @@ export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 
 export function canMoveToPantry(item: ShoppingItem): boolean {
   return item.checked && !isNonFood(item.name);
+}
+
+/** A list can be for the whole household, so only allergies are flagged, and the item stays. */
+export function containsAllergen({ name }: Pick<ShoppingItem, 'name'>, restrictions: Restrictions): boolean {
+  return findIngredientConflicts(name, restrictions).some(({ kind }) => kind === 'allergy');
 }

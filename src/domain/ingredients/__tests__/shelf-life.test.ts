@@ -53,7 +53,7 @@ describe('getShelfLifeDays', () => {
     expect(getShelfLifeDays(name, location)).toBe(expectedDays);
   });
 
-  it.each(['cooked rice', 'leftover pasta', 'cooked chicken', 'boiled egg'])('treats %s as leftovers', (name) => {
+  it.each(['cooked rice', 'leftover pasta', 'cooked chicken', 'boiled potato'])('treats %s as leftovers', (name) => {
     expect(getShelfLifeDays(name, 'fridge')).toBe(3);
   });
 

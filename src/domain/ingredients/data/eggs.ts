@@ -8,7 +8,8 @@ export const EGGS: CatalogFamily = {
   entries: [
     { name: 'albumen', synonyms: ['albumin', 'ovalbumin', 'egg albumen', 'egg albumin'], contains: ['egg'], location: 'pantry', isCountable: false },
     { name: 'century egg', synonyms: ['thousand year egg'], contains: ['egg'] },
-    { name: 'egg', synonyms: ['hen egg', 'chicken egg', 'eggy'], allergens: ['egg'], provides: ['egg yolk', 'egg white', 'egg wash'] },
+    { name: 'egg', synonyms: ['hen egg', 'chicken egg', 'eggy'], allergens: ['egg'], provides: ['egg yolk', 'egg white', 'egg wash', 'boiled egg'] },
+    { name: 'boiled egg', synonyms: ['hard-boiled egg', 'soft-boiled egg', 'hard-cooked egg'], contains: ['egg'] },
     { name: 'bantam egg', synonyms: ['pullet egg'], parent: 'egg' },
     { name: 'duck egg', parent: 'egg' },
     { name: 'goose egg', parent: 'egg' },

@@ -224,6 +224,7 @@ export const SHELF_LIFE_BY_NAME: ReadonlyMap<string, ShelfLife | null> = new Map
   dolcelatte: { fridge: 7, freezer: 180 },
   'double cream': { fridge: 10, freezer: 90 },
   egg: { pantry: 7, fridge: 21 }, // Estimate
+  'boiled egg': { fridge: 7 },
   'egg wash': { fridge: 1 }, // Estimate
   'egg white': { fridge: 2, freezer: 360 },
   'egg yolk': { fridge: 2, freezer: 360 },

@@ -4,7 +4,7 @@ import { parseAmount } from '@domain/parsing/parse-amount';
 import { UNIT_SYSTEMS } from '@domain/profile/profile';
 import { UNITS } from '../amount';
 import { convertQuantity } from '../convert-quantity';
-import { formatAmount, formatExactAmount } from '../format-amount';
+import { formatAmount, formatExactAmount, formatScaledAmount } from '../format-amount';
 
 const amountArbitrary = fc.record({
   quantity: fc
@@ -123,4 +123,16 @@ describe('formatExactAmount', () => {
 
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
+});
+
+it('formatAmount keeps pints for a metric user', () => {
+  expect(formatAmount({ quantity: 4, unit: 'pint' }, 'metric')).toBe('4 pints');
+});
+
+it.each([
+  [52.5, 'g', '53 g'],
+  [2.5, 'g', '2.5 g'],
+  [10.5, 'kg', '10.5 kg'],
+])('formatScaledAmount displays %d %s as "%s"', (quantity, unit, expected) => {
+  expect(formatScaledAmount({ quantity, unit }, 'metric')).toBe(expected);
 });

@@ -53,6 +53,10 @@ describe('matchRecipeToPantry', () => {
     },
   );
 
+  it('does not take boiled eggs for raw ones', () => {
+    expect(matchIngredients([createIngredient('egg')], [{ name: 'boiled eggs' }]).missingCount).toBe(1);
+  });
+
   it('ignores a pantry item that conflicts with the profile', () => {
     const match = matchIngredients([createIngredient('cheese')], [{ name: 'stilton' }], { dislikes: ['stilton'] });
 
