@@ -90,6 +90,16 @@ describe('onboarding', () => {
     expect(screen.getByText('Did you mean peanut?')).toBeOnTheScreen();
   });
 
+  it("keeps the first device's regional units in another region", async () => {
+    const dependencies = await openOnboarding();
+    await pressButton('Skip');
+
+    await restartApp({ ...dependencies, regionCode: 'US' });
+    await openTab('Profile');
+
+    expect(screen.getByRole('radio', { name: /^Metric/ })).toBeChecked();
+  });
+
   it('is not displayed again after it was skipped', async () => {
     const dependencies = await openOnboarding();
     await pressButton('Skip');

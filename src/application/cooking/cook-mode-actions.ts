@@ -17,6 +17,10 @@ function findTimer(session: UserSession, timerId: string): CookTimer | undefined
   return getProgress(session).timers.find((timer) => timer.id === timerId);
 }
 
+export function hasRunningTimer(session: UserSession, recipeId: string): boolean {
+  return getProgress(session).timers.some((timer) => timer.recipeId === recipeId && timer.status === 'running');
+}
+
 /** Replaces the timer that has `timerId` with `timer`, or removes it when `timer` is null. */
 function replaceTimer(session: UserSession, timerId: string, timer: CookTimer | null): Promise<void> {
   const { activeRecipes, timers } = getProgress(session);

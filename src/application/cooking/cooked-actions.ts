@@ -4,12 +4,12 @@ import type { UserSession } from '@application/session/user-session';
 import type { CookedEntry } from '@domain/cooking/cooked-entry';
 import { planStockReduction, type StockReduction } from '@domain/cooking/stock-reduction';
 import type { Recipe } from '@domain/recipes/recipe';
-import { stopCooking } from './cook-mode-actions';
+import { hasRunningTimer, stopCooking } from './cook-mode-actions';
 
 /** Recording the same recipe again within this interval is a repeated tap, not another meal. */
-const DUPLICATE_ENTRY_INTERVAL_MS = 60_000;
+const DUPLICATE_ENTRY_INTERVAL_MS = 2000;
 
-/** Adds `recipe` to the history and ends its cook mode. */
+/** Adds `recipe` to the history. Its cook mode ends, unless the user still depends on one of its timers. */
 export async function recordCookedRecipe(session: UserSession, recipe: Recipe): Promise<void> {
   const { recordStore, dependencies } = session;
   await ensureRecipeSaved(session, recipe);
@@ -24,7 +24,7 @@ export async function recordCookedRecipe(session: UserSession, recipe: Recipe): 
     const entry = { id: dependencies.createId(), recipeId: recipe.id, title: recipe.title, cookedAt };
     await recordStore.saveRecords('cooked', [entry]);
   }
-  await stopCooking(session, recipe.id);
+  if (!hasRunningTimer(session, recipe.id)) await stopCooking(session, recipe.id);
 }
 
 export function deleteCookedEntry({ recordStore }: UserSession, entry: CookedEntry): Promise<void> {

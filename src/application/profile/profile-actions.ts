@@ -2,6 +2,7 @@ import type { UserSession } from '@application/session/user-session';
 import { listProfileTerms } from '@domain/profile/build-profile';
 import type { Diet, Hemisphere, UnitSystem } from '@domain/profile/profile';
 import type { TermKind } from '@domain/profile/profile-record';
+import { getProfile } from './get-profile';
 
 export type Setting =
   { kind: 'diet'; value: Diet } | { kind: 'hemisphere'; value: Hemisphere } | { kind: 'units'; value: UnitSystem };
@@ -29,6 +30,12 @@ export function removeProfileTerm({ recordStore }: UserSession, kind: TermKind, 
   );
 }
 
-export function completeOnboarding({ recordStore }: UserSession): Promise<void> {
-  return recordStore.saveRecords('profile', [{ id: 'onboardingCompleted', kind: 'onboardingCompleted', value: true }]);
+/** Also saves the region's defaults, so that a device in another region uses the same ones. */
+export async function completeOnboarding(session: UserSession): Promise<void> {
+  const { hemisphere, units } = getProfile(session);
+  await session.recordStore.saveRecords('profile', [
+    { id: 'hemisphere', kind: 'hemisphere', value: hemisphere },
+    { id: 'units', kind: 'units', value: units },
+    { id: 'onboardingCompleted', kind: 'onboardingCompleted', value: true },
+  ]);
 }

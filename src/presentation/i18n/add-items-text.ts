@@ -53,6 +53,7 @@ export const addItemsText = {
     unknownFood: "We don't know this food. Check the spelling, or keep it as it is.",
     formatEdit: (description: string) => `Edit ${description}`,
     formatRemove: (name: string) => `Remove ${name}`,
+    formatAbsent: (names: string[]) => `Left out, because you don't have any: ${names.join(', ')}.`,
     addMissed: 'Add something we missed',
     addToList: 'Add to the list above',
     formatConfirm: (count: number) => `Add ${formatCount(count, 'item')}`,

@@ -26,6 +26,7 @@ export const recipeText = {
     title: 'Nothing matches these filters',
     message: 'We can write a new set that does.',
     action: 'Find recipes with these filters',
+    failure: "We couldn't find recipes that fit these filters. Try with fewer.",
     clear: 'Clear filters',
   },
   formatUnusedStars: (names: string[]) => `None of these recipes uses your starred ${formatList(names)}.`,

@@ -6,6 +6,7 @@ export const shoppingText = {
   emptyTitle: 'Nothing to buy',
   emptyMessage: 'Add an item above, or tap "Add missing to list" on a recipe.',
   addField: 'Add an item',
+  allergenWarning: 'Conflicts with your allergies',
   clearChecked: 'Clear checked',
   cleared: 'Checked items cleared',
   moveToPantry: 'Move to pantry',

@@ -21,6 +21,7 @@ export const todayText = {
   title: 'Today',
   formatReason,
   choosing: "Choosing today's pick…",
+  cooked: 'You cooked this today.',
   seeRecipe: 'See recipe',
   formatReroll: (remainingCount: number) => `Another idea · ${remainingCount} left`,
   noRerollsLeft: "That's all for today. New ideas arrive at midnight.",

@@ -1,6 +1,6 @@
 import { getListName } from '@domain/ingredients/list-name';
 import type { UnitSystem } from '@domain/profile/profile';
-import { formatAmount } from '@domain/quantities/format-amount';
+import { formatScaledAmount } from '@domain/quantities/format-amount';
 import { getIngredientAmount, type RecipeIngredient } from '@domain/recipes/recipe';
 
 /** Returns the display form of `ingredient`. `text` is "2 eggs"; `amount` is empty when it is unknown. */
@@ -9,6 +9,6 @@ export function formatIngredient(
   units: UnitSystem,
 ): { name: string; amount: string; text: string } {
   const name = getListName(ingredient.name, getIngredientAmount(ingredient));
-  const amount = formatAmount(getIngredientAmount(ingredient), units);
+  const amount = formatScaledAmount(getIngredientAmount(ingredient), units);
   return { name, amount, text: `${amount} ${name}`.trim() };
 }

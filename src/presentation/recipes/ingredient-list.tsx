@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatAmount } from '@domain/quantities/format-amount';
+import { formatScaledAmount } from '@domain/quantities/format-amount';
 import type { IngredientMatch, RecipeMatch } from '@domain/recipes/match-recipe';
 import { ICON_SIZES } from '@presentation/base/theme/tokens';
 import { AppText } from '@presentation/base/widgets/app-text';
@@ -19,7 +19,7 @@ function IngredientRow({ ingredient, status, pantryItems, shortfall }: Ingredien
   const isMissing = status === 'missing';
   const statusText =
     shortfall && pantryItems.length > 0
-      ? recipeDetailText.formatShortfall(formatAmount(shortfall, units))
+      ? recipeDetailText.formatShortfall(formatScaledAmount(shortfall, units))
       : recipeDetailText.statuses[status];
 
   return (

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { render, screen } from '@testing-library/react-native';
 import type { Recipe } from '@domain/recipes/recipe';
 import { hideNotice } from '@presentation/base/notices/notice-store';
@@ -32,8 +33,9 @@ export async function renderRecipeSet(recipes: Recipe[], records: AccountRecords
   return dependencies;
 }
 
+/** The recipe gets a new id, because the app remembers chosen servings by id. */
 export async function renderRecipeDetail(recipe: Recipe, records: AccountRecords = {}) {
-  const dependencies = await renderRecipeSet([recipe], records);
+  const dependencies = await renderRecipeSet([{ ...recipe, id: randomUUID() }], records);
   await pressButton(new RegExp(recipe.title));
   return dependencies;
 }

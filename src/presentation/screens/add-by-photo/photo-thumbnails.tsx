@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { MediaRef } from '@application/ports/media-store';
 import { MAX_IMAGE_COUNT } from '@domain/limits';
 import { ICON_SIZES, RADII, SPACING } from '@presentation/base/theme/tokens';
@@ -28,7 +27,7 @@ export function PhotoThumbnails({ photos, disabled, onRemove }: PhotoThumbnailsP
           onPress={() => onRemove(photo)}
           style={styles.slot}
         >
-          <Image source={{ uri: photo.uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image source={{ uri: photo.uri }} style={StyleSheet.absoluteFill} />
           <View style={styles.removeIcon}>
             <Icon name="close" color="text" size={ICON_SIZES.small} />
           </View>

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { createPantryDrafts } from '@application/pantry/pantry-actions';
 import type { SpeechFailure } from '@application/ports/speech-recognizer';
-import { readItemList, type ListError } from '@domain/pantry/read-item-list';
+import type { ListError } from '@domain/pantry/read-item-list';
+import { readPantryList } from '@domain/pantry/read-pantry-list';
 import { createReviewRow, type ReviewRow } from '@domain/pantry/review-row';
 import { Sheet } from '@presentation/base/sheets/sheet';
 import { useSession } from '@presentation/session/session-context';
@@ -14,7 +15,7 @@ export type TextSource = 'text' | 'voice';
 type Page =
   | { kind: 'voice' }
   | { kind: 'typing'; text: string; error: ListError | null; speechFailure: SpeechFailure | null }
-  | { kind: 'review'; rows: ReviewRow[] };
+  | { kind: 'review'; rows: ReviewRow[]; absentNames: string[] };
 
 const EMPTY_TYPING_PAGE = { kind: 'typing', text: '', error: null, speechFailure: null } as const;
 
@@ -25,9 +26,9 @@ export function AddItemsSheet({ source, onClose }: { source: TextSource; onClose
   const hasUnsavedInput = page.kind === 'review' || (page.kind === 'typing' && page.text.trim() !== '');
 
   function openReviewPage(text: string, textSource: TextSource): void {
-    const { items, error } = readItemList(text);
-    const rows = createPantryDrafts(session, items, textSource).map((item) => createReviewRow(item, null));
-    setPage(error === null ? { kind: 'review', rows } : { ...EMPTY_TYPING_PAGE, text, error });
+    const { entries, absentNames, error } = readPantryList(text);
+    const rows = createPantryDrafts(session, entries, textSource).map((item) => createReviewRow(item, null));
+    setPage(error === null ? { kind: 'review', rows, absentNames } : { ...EMPTY_TYPING_PAGE, text, error });
   }
 
   return (
@@ -46,7 +47,7 @@ export function AddItemsSheet({ source, onClose }: { source: TextSource; onClose
           onSubmit={() => openReviewPage(page.text, 'text')}
         />
       )}
-      {page.kind === 'review' && <ReviewPage initialRows={page.rows} onDone={onClose} />}
+      {page.kind === 'review' && <ReviewPage initialRows={page.rows} absentNames={page.absentNames} onDone={onClose} />}
     </Sheet>
   );
 }

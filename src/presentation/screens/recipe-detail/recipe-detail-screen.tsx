@@ -18,6 +18,7 @@ import { RecipeUnavailableScreen } from '@presentation/recipes/recipe-unavailabl
 import { useSession } from '@presentation/session/session-context';
 import { RecipeBody } from './body/recipe-body';
 import { RecipeToolbar } from './recipe-toolbar';
+import { useServings } from './use-servings';
 
 const PLATE_DIAMETER = 136;
 
@@ -26,7 +27,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
   const navigation = useAppNavigation();
   const session = useSession();
   const activeRecipe = useActiveRecipe(recipe.id);
-  const [servings, setServings] = useState(activeRecipe?.servings ?? recipe.servings);
+  const [servings, setServings] = useServings(recipe);
   const [isScrolled, setIsScrolled] = useState(false);
 
   function startCooking(): void {

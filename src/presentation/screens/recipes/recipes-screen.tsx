@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { hasErrorCode } from '@domain/app-error';
 import { RECIPE_SET_SIZE } from '@domain/limits';
+import { NO_FILTERS } from '@domain/recipes/recipe-filters';
 import { Banner } from '@presentation/base/widgets/banner';
 import { Button } from '@presentation/base/widgets/button';
 import { IconButton } from '@presentation/base/widgets/icon-button';
@@ -18,9 +20,16 @@ import { RecipeResults } from './recipe-results';
 
 function GenerationBanner(): ReactElement | null {
   const isOnline = useIsOnline();
-  const { generateSet, error } = useRecipeGeneration();
+  const { generateSet, error, filters, setFilters } = useRecipeGeneration();
   if (!isOnline) return <Banner icon="cloud-offline-outline" message={commonText.offline} />;
   if (error === null) return null;
+  if (hasErrorCode(error, 'no_valid_recipes') && !shallow(filters, NO_FILTERS)) {
+    return (
+      <Banner message={recipeText.noMatches.failure}>
+        <Button variant="outline" label={recipeText.noMatches.clear} onPress={() => setFilters(NO_FILTERS)} />
+      </Banner>
+    );
+  }
   return (
     <Banner message={getErrorMessage(error)}>
       {!hasErrorCode(error, 'generation_quota_exceeded') && (

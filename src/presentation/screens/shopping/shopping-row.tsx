@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { setItemsChecked } from '@application/shopping/shopping-actions';
-import { canMoveToPantry, type ShoppingItem } from '@domain/shopping/shopping-item';
+import { canMoveToPantry, containsAllergen, type ShoppingItem } from '@domain/shopping/shopping-item';
 import { formatLineAmounts, type ShoppingLine } from '@domain/shopping/shopping-lines';
 import { showErrorNotice } from '@presentation/base/notices/notice-store';
 import { ICON_SIZES, SPACING } from '@presentation/base/theme/tokens';
@@ -52,7 +52,9 @@ interface ShoppingRowProps {
 export function ShoppingRow({ line, onMoveToPantry }: ShoppingRowProps): ReactElement {
   const session = useSession();
   const recipeTitles = useRecipeTitles(line);
-  const amounts = formatLineAmounts(line, useProfile().units);
+  const profile = useProfile();
+  const amounts = formatLineAmounts(line, profile.units);
+  const warning = containsAllergen(line, profile) && shoppingText.allergenWarning;
   const name = capitalizeText(line.name);
   const isChecked = line.items[0].checked;
   const detail = isChecked ? amounts : recipeTitles;
@@ -79,7 +81,7 @@ export function ShoppingRow({ line, onMoveToPantry }: ShoppingRowProps): ReactEl
 
   return (
     <DeletableRow
-      label={joinLabels([name, amounts, recipeTitles])}
+      label={joinLabels([name, amounts, recipeTitles, warning])}
       touchableProps={{ role: 'checkbox', 'aria-checked': isChecked, onPress: toggleChecked }}
       onDelete={() => deleteItemsWithUndo(session, line.items, commonText.formatRemoved(name))}
       leading={<CheckMark isChecked={isChecked} onPress={toggleChecked} />}
@@ -92,6 +94,11 @@ export function ShoppingRow({ line, onMoveToPantry }: ShoppingRowProps): ReactEl
       {detail !== '' && (
         <AppText variant="caption" color="textMuted">
           {detail}
+        </AppText>
+      )}
+      {warning && (
+        <AppText variant="caption" color="danger">
+          {warning}
         </AppText>
       )}
     </DeletableRow>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getPickReason } from '@domain/daily-pick/pick-reason';
 import { matchRecipeToPantry } from '@domain/recipes/match-recipe';
+import { listCookedTitles } from '@domain/recipes/recent-titles';
 import type { Recipe } from '@domain/recipes/recipe';
 import { useAnnouncement } from '@presentation/base/hooks/use-announcement';
 import { CONTROL_HEIGHT, SPACING } from '@presentation/base/theme/tokens';
@@ -15,7 +16,7 @@ import { todayText } from '@presentation/i18n/today-text';
 import { useAppNavigation } from '@presentation/navigation/use-app-navigation';
 import { RecipeArtwork } from '@presentation/recipes/recipe-artwork';
 import { PantryUsage, RecipeBadges, RecipeFacts } from '@presentation/recipes/recipe-summary';
-import { useMatchContext, useToday } from '@presentation/session/session-context';
+import { useMatchContext, useRecords, useToday } from '@presentation/session/session-context';
 
 const PLATE_TO_WINDOW_HEIGHT_RATIO = 0.2;
 
@@ -23,7 +24,9 @@ export function PickCard({ recipe }: { recipe: Recipe }): ReactElement {
   const navigation = useAppNavigation();
   const context = useMatchContext();
   const match = matchRecipeToPantry(recipe.ingredients, context);
-  const reason = getPickReason(match, useToday(), context.profile.hemisphere);
+  const today = useToday();
+  const isCooked = listCookedTitles(useRecords('cooked'), today, 0).includes(recipe.title);
+  const reason = getPickReason(match, today, context.profile.hemisphere);
   const diameter = useWindowDimensions().height * PLATE_TO_WINDOW_HEIGHT_RATIO;
   useAnnouncement(recipe.title);
 
@@ -38,7 +41,7 @@ export function PickCard({ recipe }: { recipe: Recipe }): ReactElement {
           <RecipeFacts recipe={recipe} />
           <RecipeBadges recipe={recipe} match={match} />
         </Row>
-        <AppText color="textMuted">{todayText.formatReason(reason)}</AppText>
+        <AppText color="textMuted">{isCooked ? todayText.cooked : todayText.formatReason(reason)}</AppText>
         <Column gap="md">
           <PantryUsage match={match} />
           <Button

@@ -48,6 +48,22 @@ describe('the Review page', () => {
     expect(screen.getByLabelText('Star Feta')).toBeOnTheScreen();
   });
 
+  it('names the foods that it left out because the user lacks them', async () => {
+    await renderApp();
+
+    await reviewTypedItems("2 eggs, we're out of milk");
+
+    expect(screen.getByText("Left out, because you don't have any: milk.")).toBeOnTheScreen();
+  });
+
+  it('uses a location that the text states', async () => {
+    await renderApp();
+
+    await reviewTypedItems('chicken in the freezer');
+
+    expect(screen.getByLabelText('Edit Chicken, Freezer')).toBeOnTheScreen();
+  });
+
   it('adds the items once on a double tap', async () => {
     await renderApp();
     await reviewTypedItems('2 eggs');

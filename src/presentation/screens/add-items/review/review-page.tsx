@@ -15,11 +15,13 @@ const reviewText = addItemsText.review;
 
 interface ReviewPageProps {
   initialRows: ReviewRow[];
+  /** Foods that the user's text said they do not have. */
+  absentNames?: string[];
   /** Called once every row is saved. */
   onDone: () => void;
 }
 
-export function ReviewPage({ initialRows, onDone }: ReviewPageProps): ReactElement {
+export function ReviewPage({ initialRows, absentNames = [], onDone }: ReviewPageProps): ReactElement {
   const review = useReview(initialRows, onDone);
   const commonLocation = getCommonLocation(review.rows);
   const validCount = review.previews.filter(({ outcome }) => outcome.kind !== 'invalid').length;
@@ -34,6 +36,7 @@ export function ReviewPage({ initialRows, onDone }: ReviewPageProps): ReactEleme
 
   return (
     <SheetPage title={reviewText.formatTitle(review.rows.length)} subtitle={reviewText.subtitle} footer={footer}>
+      {absentNames.length > 0 && <Banner message={reviewText.formatAbsent(absentNames)} />}
       {review.savedCount > 0 && <Banner message={reviewText.formatPartlyAdded(review.savedCount)} />}
       <LocationChips label={reviewText.locationForAll} selectedValue={commonLocation} onSelect={review.moveAllRows} />
       {commonLocation === 'market' && (

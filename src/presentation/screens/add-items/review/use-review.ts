@@ -1,7 +1,8 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { addPantryItems, createPantryDrafts, getPantry } from '@application/pantry/pantry-actions';
 import type { PantryLocation } from '@domain/pantry/pantry-item';
-import { readItemList, type ListError } from '@domain/pantry/read-item-list';
+import type { ListError } from '@domain/pantry/read-item-list';
+import { readPantryList } from '@domain/pantry/read-pantry-list';
 import {
   createReviewRow,
   moveRow,
@@ -67,12 +68,14 @@ export function useReview(initialRows: ReviewRow[], onDone: () => void): Review 
   }
 
   function addMissedItems(): void {
-    const { items, error } = readItemList(missedText);
-    setMissedTextError(error);
-    if (error !== null) return;
+    const { entries, error } = readPantryList(missedText);
+    if (entries.length === 0) {
+      setMissedTextError(error ?? 'no_items');
+      return;
+    }
 
     const location = isAllOnSale ? 'market' : chosenLocation;
-    const addedRows = createPantryDrafts(session, items, 'manual').map((item) =>
+    const addedRows = createPantryDrafts(session, entries, 'manual').map((item) =>
       createReviewRow({ ...item, location: location ?? item.location, onSale: isAllOnSale }, null),
     );
     setRows([...rows, ...addedRows]);

@@ -100,6 +100,15 @@ it('schedules the notification again after exact alarms are allowed', async () =
   expect(notificationScheduler.schedule).toHaveBeenCalledTimes(2);
 });
 
+it('keeps a running timer after "I cooked this"', async () => {
+  const { clock } = await renderCookMode();
+  for (const name of [/^Start timer/, 'Next step', 'Next step', 'I cooked this', 'Done']) await pressButton(name);
+
+  clock.getTime.mockReturnValue(TEST_TIME + 10 * MINUTE_MS);
+
+  expect(await screen.findByText('The timer for step 1 has finished.')).toBeOnTheScreen();
+});
+
 it('ends with "I cooked this", after which there is nothing to resume', async () => {
   await renderCookMode();
 

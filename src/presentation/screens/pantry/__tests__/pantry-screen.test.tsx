@@ -191,6 +191,15 @@ describe('the edit sheet', () => {
     expect(screen.getByLabelText('Cheddar, Use soon')).toBeOnTheScreen();
   });
 
+  it('clears the use-by date when the item is frozen', async () => {
+    await renderPantry({ name: 'salmon', useByDate: '2027-07-16' });
+    await pressButton(/^Salmon/);
+
+    await selectRadio('Freezer');
+
+    expect(screen.getByRole('radio', { name: 'No date' })).toBeChecked();
+  });
+
   it('takes any date from the system picker', async () => {
     await renderPantry({ name: 'cheddar' });
     await pressButton('Cheddar');

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { editPantryItem } from '@application/pantry/pantry-actions';
 import { estimateUseByDate } from '@domain/pantry/freshness';
-import { applyItemChanges, createItemForm, hasUnknownFoodName, type ItemForm } from '@domain/pantry/item-form';
+import {
+  applyItemChanges,
+  createItemForm,
+  includeImpliedChanges,
+  hasUnknownFoodName,
+  type ItemForm,
+} from '@domain/pantry/item-form';
 import type { PantryItem } from '@domain/pantry/pantry-item';
 import { planEdit, type SaveOutcome } from '@domain/pantry/plan-pantry-changes';
 import { UNREADABLE_AMOUNT_OUTCOME } from '@domain/pantry/review-row';
@@ -42,7 +48,7 @@ export function useItemForm(item: PantryItem, onSaved: () => void): ItemFormStat
     isFoodNameUnknown: hasUnknownFoodName(form),
     outcome: editedItem === null ? UNREADABLE_AMOUNT_OUTCOME : planEdit(pantry, editedItem).outcome,
     estimatedDate: editedItem && estimateUseByDate(editedItem),
-    changeFields: (fields) => setChanges({ ...changes, ...fields }),
+    changeFields: (fields) => setChanges({ ...changes, ...includeImpliedChanges(form, fields) }),
     saveItem: saveAction.run,
   };
 }

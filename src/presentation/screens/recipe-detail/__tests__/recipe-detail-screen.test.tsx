@@ -42,6 +42,14 @@ describe('servings', () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
+  it('keeps the chosen number when the recipe is opened again', async () => {
+    await renderWithEggs(4);
+
+    for (const name of ['More servings', 'Back', /Weeknight supper/]) await pressButton(name);
+
+    expect(screen.getByText('3 servings')).toBeOnTheScreen();
+  });
+
   it('marks the shortfall of the chosen servings', async () => {
     await renderWithEggs(4);
 

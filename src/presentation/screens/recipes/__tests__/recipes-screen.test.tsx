@@ -71,6 +71,16 @@ describe('filters', () => {
     expect(listRecipeTitles()).toEqual(['Quick plate']);
   });
 
+  it('names the filters as the cause when generation finds nothing with them', async () => {
+    const { backendApi } = await renderBothRecipes();
+    backendApi.generateRecipes.mockResolvedValue({ recipes: [] });
+    await toggleCheckbox('No missing items');
+
+    await pressButton('Find new recipes');
+
+    expect(await screen.findByText(/recipes that fit these filters/)).toBeOnTheScreen();
+  });
+
   it('offers to generate with the filters when nothing matches them', async () => {
     const { backendApi } = await renderRecipeSet([SLOW_RECIPE]);
     backendApi.generateRecipes.mockResolvedValue({ recipes: [QUICK_RECIPE] });

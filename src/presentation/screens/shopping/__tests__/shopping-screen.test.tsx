@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '@tests/support/app/render-app';
 import { doubleTapButton, openTab, pressButton, submitText, toggleCheckbox } from '@tests/support/app/screen-actions';
-import { createRecipe, createShoppingItem } from '@tests/support/create-records';
+import { createProfileRecord, createRecipe, createShoppingItem } from '@tests/support/create-records';
 
 async function renderShopping(items = [], records = {}) {
   const dependencies = await renderApp({ shopping: items.map(createShoppingItem), ...records });
@@ -33,6 +33,12 @@ it('counts the unchecked lines on the tab', async () => {
   await renderShopping([{ name: 'onion' }, { name: 'onions' }, { name: 'milk' }, { name: 'feta', checked: true }]);
 
   expect(screen.getByLabelText('Shopping, 2 to buy')).toBeOnTheScreen();
+});
+
+it('flags an item that conflicts with an allergy', async () => {
+  await renderShopping([{ name: 'pesto' }], { profile: [createProfileRecord('allergy', 'tree_nut')] });
+
+  expect(screen.getByText('Conflicts with your allergies')).toBeOnTheScreen();
 });
 
 it('accepts a non-food', async () => {

@@ -25,6 +25,15 @@ it('displays the expiring item that the pick uses', async () => {
   expect(await screen.findByText('Uses up your spinach.')).toBeOnTheScreen();
 });
 
+it('says when the pick has been cooked', async () => {
+  await renderAccount();
+  await openTab('Today');
+
+  for (const name of ['See recipe', 'I cooked this', 'Done', 'Back']) await pressButton(name);
+
+  expect(screen.getByText('You cooked this today.')).toBeOnTheScreen();
+});
+
 it('displays the empty state when the pantry is empty', async () => {
   await renderAccount([]);
 
