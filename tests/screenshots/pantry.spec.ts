@@ -44,7 +44,7 @@ test('pantry warnings', async ({ page }) => {
 
 test('typing', async ({ page }) => {
   await openSeededAccount(page, createSampleAccount());
-  await typeIngredients(page, `4 eggs, 1 bag spinach, 0 lemons, ${LONGEST_NAME}`);
+  await typeIngredients(page, `4 eggs, 1 bag spinach, brocoli, no milk, 0 lemons, ${LONGEST_NAME}`);
   await captureScreen(page, 'typing');
   await captureAboveKeyboard(page, 'typing');
   await pressButton(page, 'Review items');

@@ -106,8 +106,9 @@ test('shopping with the longest names and an input error', async ({ page }) => {
     createShoppingItem({ name: LONGEST_NAME, qty: 1, unit: 'cup' }),
     createShoppingItem({ name: LONGEST_NAME, qty: 2, unit: 'jar', checked: true }),
     createShoppingItem({ name: 'milk', checked: true }),
+    createShoppingItem({ name: 'satay sauce' }),
   ];
-  await openSeededAccount(page, { shopping });
+  await openSeededAccount(page, { ...createSampleAccount(), shopping });
   await openTab(page, 'Shopping');
   await page.getByLabel('Add an item').fill('0 eggs');
   await pressButton(page, 'Add');

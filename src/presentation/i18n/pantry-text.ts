@@ -46,7 +46,7 @@ export const pantryText = {
     too_long: `That's too long. Add up to ${formatNumber(MAX_INGREDIENT_TEXT_LENGTH)} characters at a time.`,
     no_items: 'We couldn\'t find any items there. Try something like "2 eggs, half an onion".',
   } satisfies Record<ItemError | ListError, string>,
-  formatMerge: (total: string) => (total === '' ? 'You already have this' : `You already have this: ${total} in all`),
+  formatMerge: (total: string) => (total === '' ? 'You already have this' : `With what you have: ${total} in all`),
   formatSeparate: (amount: string) => `You also have ${amount}. These units can't be added, so both are kept.`,
   edit: {
     title: 'Edit item',

@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { CONTROL_HEIGHT, FONT_FAMILIES, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
@@ -24,10 +24,12 @@ export function TextField({ label, icon, error, trailing, ...inputProps }: TextF
   const setFocusedField = use(FocusedFieldContext);
   useAnnouncement(error);
 
-  function changeFocus(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    setFocusedField(hasFocus ? fieldRef.current : null);
-  }
+  // An effect, because autoFocus can focus the input before fieldRef is set.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setFocusedField(fieldRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
 
   return (
     <Column ref={fieldRef} gap="xs">
@@ -43,8 +45,8 @@ export function TextField({ label, icon, error, trailing, ...inputProps }: TextF
           placeholder={icon ? label : undefined}
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.primary}
-          onFocus={() => changeFocus(true)}
-          onBlur={() => changeFocus(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
