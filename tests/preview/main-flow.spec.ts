@@ -59,3 +59,9 @@ test('a swipe to the left deletes only that pantry row', async ({ page }) => {
   await expect(page.getByText('Feta removed')).toBeVisible();
   await expect(page.getByText('Milk')).toBeInViewport({ ratio: 1 });
 });
+
+test('the dev entry displays a notice while the stand-in models are in use', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.getByText('Development: stand-in models')).toBeInViewport();
+});

@@ -17,7 +17,7 @@ test('loading tabs', async ({ page }) => {
   await stallCallable(page, 'generateRecipes');
   await openSeededAccount(page, createSampleAccount());
   await openTab(page, 'Recipes');
-  await waitForText(page, 'Ready when you are');
+  await waitForText(page, 'No recipes yet');
   await captureScreen(page, 'recipes-first-visit');
   await pressButton(page, 'Find recipes');
   await captureScreen(page, 'recipes-loading');

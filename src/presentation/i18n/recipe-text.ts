@@ -20,7 +20,7 @@ export const recipeText = {
     message: "Add a few things that you have, and we'll turn them into something to cook.",
     action: 'Add ingredients',
   },
-  noSet: { title: 'Ready when you are', message: "We'll write six easy recipes around what you have." },
+  noSet: { title: 'No recipes yet', message: "We'll write six easy recipes around what you have." },
   allHidden: { title: 'Your profile has changed', message: 'The last recipes no longer fit it, so they are hidden.' },
   noMatches: {
     title: 'Nothing matches these filters',

@@ -35,7 +35,7 @@ function UnusedStarsBanner({ rankedRecipes }: { rankedRecipes: readonly RankedRe
 }
 
 export function RecipeResults(): ReactElement {
-  const { filters, setFilters } = useRecipeGeneration();
+  const { filters, setFilters, error } = useRecipeGeneration();
   const isPantryEmpty = usePantry().length === 0;
   const recipeSet = useRecipeSet();
   const cookedTitles = listCookedTitles(useRecords('cooked'), useToday(), RECENTLY_COOKED_DAYS);
@@ -49,7 +49,7 @@ export function RecipeResults(): ReactElement {
   if (rankedRecipes.length === 0) {
     return (
       <MessageState emojis={['🍲']} {...(recipeSet.length === 0 ? recipeText.noSet : recipeText.allHidden)}>
-        <GenerateButton label={pantryText.findRecipes} />
+        {error === null && <GenerateButton label={pantryText.findRecipes} />}
       </MessageState>
     );
   }
