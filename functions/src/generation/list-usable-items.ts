@@ -1,7 +1,7 @@
 import type { GenerateRecipesRequest, RequestPantryItem } from '@domain/api/generate-recipes';
 import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { getMatchName, listSatisfiedNames } from '@domain/ingredients/satisfies-ingredient';
-import { isInSeason } from '@domain/ingredients/seasons';
+import { isSeasonalFood } from '@domain/ingredients/seasons';
 import { addAmounts } from '@domain/quantities/amount-arithmetic';
 
 export interface UsableItem extends RequestPantryItem {
@@ -41,7 +41,7 @@ export function listUsableItems({ pantry, profile, month }: GenerateRecipesReque
     .filter((item) => isIngredientAllowed(item.name, profile))
     .map((item) => ({
       ...item,
-      isSeasonal: item.unit !== 'can' && isInSeason(item.name, month, profile.hemisphere),
+      isSeasonal: isSeasonalFood(item, month, profile.hemisphere),
       isPreferred: listSatisfiedNames(item.name).some((name) => preferredNames.has(name)),
     }))
     .sort(comparePriority);

@@ -1,4 +1,5 @@
 import type { Hemisphere } from '@domain/profile/profile';
+import type { Unit } from '@domain/quantities/amount';
 import { analyzeName, findMainFood, isPlainFood } from './analyze-name';
 import { getIngredient } from './catalog';
 import { COMMON_PRODUCE_SEASONS, OTHER_PRODUCE_SEASONS } from './data/season-months';
@@ -19,6 +20,15 @@ export function isInSeason(name: string, month: number, hemisphere: Hemisphere):
   const lineage = findMainFood(analysis)?.ingredient.lineage ?? [];
   const months = lineage.map((ancestorName) => MONTHS_BY_NAME.get(ancestorName)).find(Boolean) ?? [];
   return months.includes(getNorthernMonth(month, hemisphere));
+}
+
+/** Like `isInSeason`, but the unit can also say that the food is preserved: "2 cans tomatoes". */
+export function isSeasonalFood(
+  food: { name: string; unit: Unit | null },
+  month: number,
+  hemisphere: Hemisphere,
+): boolean {
+  return food.unit !== 'can' && isInSeason(food.name, month, hemisphere);
 }
 
 /** Returns the common produce that is in season in `month` (1-12), shortest season first. */

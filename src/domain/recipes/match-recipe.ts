@@ -1,6 +1,6 @@
 import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
 import { getMatchName, listSatisfiedNames, satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
-import { isInSeason } from '@domain/ingredients/seasons';
+import { isSeasonalFood } from '@domain/ingredients/seasons';
 import { isStaple } from '@domain/ingredients/staples';
 import type { StockItem } from '@domain/pantry/pantry-item';
 import type { Profile } from '@domain/profile/profile';
@@ -86,9 +86,7 @@ export function matchRecipeToPantry<Item extends StockItem>(
   const matches = ingredients.map((ingredient) => matchIngredient(ingredient, context, remainingStock));
   const usedItems = [...new Set(matches.flatMap((match) => (match.status === 'staple' ? [] : match.pantryItems)))];
   const missingIngredients = matches.filter((match) => match.status === 'missing').map((match) => match.ingredient);
-  const seasonalIngredients = ingredients.filter(
-    ({ name, unit }) => unit !== 'can' && isInSeason(name, month, profile.hemisphere),
-  );
+  const seasonalIngredients = ingredients.filter((ingredient) => isSeasonalFood(ingredient, month, profile.hemisphere));
   const preferredTerms = profile.preferred.filter((term) =>
     ingredients.some(({ name }) => satisfiesIngredient(name, term)),
   );
