@@ -1,4 +1,5 @@
 import { isIngredientAllowed } from '@domain/exclusions/find-ingredient-conflicts';
+import { groupBy } from '@domain/group-by';
 import { getMatchName, listSatisfiedNames, satisfiesIngredient } from '@domain/ingredients/satisfies-ingredient';
 import { isSeasonalFood } from '@domain/ingredients/seasons';
 import { isStaple } from '@domain/ingredients/staples';
@@ -51,12 +52,8 @@ export function createMatchContext<Item extends StockItem>(
     .flatMap((item) => listSatisfiedNames(item.name).map((matchName, depth) => ({ item, matchName, depth })))
     .sort((first, second) => first.depth - second.depth);
 
-  const itemsByMatchName = new Map<string, Item[]>();
-  for (const { item, matchName } of indexEntries) {
-    const items = itemsByMatchName.get(matchName) ?? [];
-    items.push(item);
-    itemsByMatchName.set(matchName, items);
-  }
+  const groups = [...groupBy(indexEntries, (entry) => entry.matchName)];
+  const itemsByMatchName = new Map(groups.map(([matchName, entries]) => [matchName, entries.map(({ item }) => item)]));
   return { itemsByMatchName, profile, month };
 }
 
