@@ -17,6 +17,7 @@ export const commonText = {
   onSale: 'On sale',
   offline: "You're offline; add items by typing",
   formatRemoved: (name: string) => `${name} removed`,
+  formatStep: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
   formatSuggestion: (term: string) => `Did you mean ${term}?`,
   discardInput: {
     title: 'Leave without saving?',

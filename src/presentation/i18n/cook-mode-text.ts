@@ -2,7 +2,6 @@ export const cookModeText = {
   leave: 'Leave cook mode',
   stop: 'Stop cooking',
   allIngredients: 'All ingredients',
-  formatStep: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
   nextStep: 'Next step',
   formatResume: (title: string) => `Resume cooking ${title}`,
   stopWarning: {

@@ -82,7 +82,6 @@ export const profileText = {
   hemisphere: 'Hemisphere, for seasons',
   hemispheres: { north: 'Northern', south: 'Southern' } satisfies Record<Hemisphere, string>,
   onboarding: {
-    formatStep: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
     allergiesQuestion: 'Any allergies?',
     tastesQuestion: 'Your tastes',
     tastesHint: 'We hide recipes with what you dislike, and put those with what you love first.',

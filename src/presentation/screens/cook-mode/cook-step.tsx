@@ -10,7 +10,7 @@ import { ChipWrap } from '@presentation/base/widgets/chip-groups';
 import { getFoodEmoji } from '@presentation/base/widgets/food-tile';
 import { Column } from '@presentation/base/widgets/layout';
 import { Section } from '@presentation/base/widgets/section';
-import { cookModeText } from '@presentation/i18n/cook-mode-text';
+import { commonText } from '@presentation/i18n/common-text';
 import { DonenessNotes } from '@presentation/recipes/doneness-notes';
 import { formatIngredient } from '@presentation/recipes/format-ingredient';
 import { useProfile } from '@presentation/session/session-context';
@@ -48,7 +48,7 @@ export function CookStep({ recipe, ingredients, stepIndex }: CookStepProps): Rea
   const isLastStep = stepIndex === recipe.steps.length - 1;
   return (
     <Column gap="lg">
-      <Section label={cookModeText.formatStep(stepIndex + 1, recipe.steps.length)}>
+      <Section label={commonText.formatStep(stepIndex + 1, recipe.steps.length)}>
         <StepText step={step} />
       </Section>
       <ChipWrap>

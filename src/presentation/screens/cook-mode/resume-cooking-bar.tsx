@@ -12,6 +12,7 @@ import { AppText } from '@presentation/base/widgets/app-text';
 import { Icon } from '@presentation/base/widgets/icon';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { ListRow } from '@presentation/base/widgets/list-row';
+import { commonText } from '@presentation/i18n/common-text';
 import { cookModeText } from '@presentation/i18n/cook-mode-text';
 import { useAppNavigation } from '@presentation/navigation/use-app-navigation';
 import { useCookProgress, useRecipeCheck } from '@presentation/recipes/recipe-hooks';
@@ -40,7 +41,7 @@ function ActiveRecipeRow({ recipe, servings, stepIndex }: ActiveRecipe): ReactEl
           {recipe.title}
         </AppText>
         <AppText variant="badge" color="primary" numberOfLines={1}>
-          {timerStatus ?? cookModeText.formatStep(stepIndex + 1, recipe.steps.length)}
+          {timerStatus ?? commonText.formatStep(stepIndex + 1, recipe.steps.length)}
         </AppText>
       </ListRow>
       {isConfirming && (

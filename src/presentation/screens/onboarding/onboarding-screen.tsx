@@ -77,7 +77,7 @@ export function OnboardingScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader
-        caption={onboardingText.formatStep(stepIndex + 1, STEPS.length)}
+        caption={commonText.formatStep(stepIndex + 1, STEPS.length)}
         title={step.title}
         action={<Button variant="link" label={onboardingText.skip} onPress={() => leaveStep(STEPS.length)} />}
       >
