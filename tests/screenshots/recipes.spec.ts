@@ -46,6 +46,35 @@ test('recipes', async ({ page, context }) => {
   await captureScreen(page, 'recipes-no-matches');
 });
 
+test('failed first generation', async ({ page }) => {
+  await failCallable(page, 'generateRecipes', { code: 'model_unavailable' });
+  await openSeededAccount(page, createSampleAccount());
+  await pressButton(page, 'Find recipes');
+  await waitForText(page, "isn't responding");
+  await captureScreen(page, 'recipes-first-error');
+});
+
+test('no valid recipes for the filters', async ({ page }) => {
+  await failCallable(page, 'generateRecipes', { code: 'no_valid_recipes' });
+  await openSeededAccount(page, createSampleAccount());
+  await openTab(page, 'Recipes');
+  await page.getByRole('checkbox', { name: 'No missing items' }).click();
+  await pressButton(page, 'Find new recipes');
+  await waitForText(page, 'Clear filters');
+  await captureScreen(page, 'recipes-filter-error');
+});
+
+test('today after cooking the pick', async ({ page }) => {
+  await openSeededAccount(page, createSampleAccount());
+  await openTab(page, 'Today');
+  await pressButton(page, 'See recipe');
+  await pressButton(page, 'I cooked this');
+  await pressButton(page, 'Update pantry');
+  await pressButton(page, 'Back');
+  await page.getByText('You cooked this today.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-cooked');
+});
+
 test('today', async ({ page, context }) => {
   await openSeededAccount(page, createSampleAccount());
   await waitForText(page, 'Courgettes');
